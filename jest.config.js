@@ -1,0 +1,50 @@
+/** Packages that ship untranspiled source or ES modules only. */
+const TRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'mrz',
+  'firebase',
+  '@firebase',
+];
+
+const commonOptions = {
+  transformIgnorePatterns: [`/node_modules/(?!(${TRANSPILED_PACKAGES.join('|')}))`],
+};
+
+const nodeOptions = {
+  ...commonOptions,
+  testEnvironment: 'node',
+  transform: { '\\.m?[jt]sx?$': '<rootDir>/test/setup/transformWithEsbuild.js' },
+};
+
+function buildPhoneProject(platform) {
+  return {
+    ...commonOptions,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{components,src}/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/mockNativeViews.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeOptions,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{components,src,functions/src,dev,test/unit}/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', '/src/services/device/'],
+    },
+    buildPhoneProject('ios'),
+    buildPhoneProject('android'),
+    { ...nodeOptions, displayName: 'faults', testMatch: ['<rootDir>/test/faults/**/*.test.ts'] },
+    { ...nodeOptions, displayName: 'emulator', testMatch: ['<rootDir>/test/emulator/**/*.test.ts'] },
+    { ...nodeOptions, displayName: 'e2e', testMatch: ['<rootDir>/test/e2e/**/*.test.ts'] },
+  ],
+};

@@ -1,0 +1,3 @@
+import type { account as frenchStrings } from '../fr/account';
+
+export const account: typeof frenchStrings = {};

@@ -1,0 +1,3 @@
+import type { capture as frenchStrings } from '../fr/capture';
+
+export const capture: typeof frenchStrings = {};

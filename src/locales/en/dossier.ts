@@ -1,0 +1,3 @@
+import type { dossier as frenchStrings } from '../fr/dossier';
+
+export const dossier: typeof frenchStrings = {};

@@ -1,0 +1,3 @@
+import type { exportImport as frenchStrings } from '../fr/exportImport';
+
+export const exportImport: typeof frenchStrings = {};

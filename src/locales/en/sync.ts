@@ -1,0 +1,3 @@
+import type { sync as frenchStrings } from '../fr/sync';
+
+export const sync: typeof frenchStrings = {};

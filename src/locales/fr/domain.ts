@@ -1,0 +1,53 @@
+/** Labels of the values that a dossier stores. */
+export const domain = {
+  scopeConditions: {
+    nurse_authorised: 'Mon habilitation est en cours de validité',
+    deceased_adult: 'La personne est majeure',
+    private_location: 'Le lieu du décès est fermé au public',
+    non_violent_death: 'La mort paraît non violente',
+    no_suspicious_circumstances: 'Les circonstances paraissent non suspectes',
+  },
+  outcomes: { certified: 'Certifié', doctor_called: 'Confié à un médecin', refused: 'Refus' },
+  observations: {
+    no_pulse: 'Absence de pouls et de battements',
+    no_breathing: 'Absence de respiration',
+    no_response: 'Absence de réaction',
+    no_reflexes: 'Absence de réflexes',
+    no_muscle_tone: 'Absence de tonus musculaire',
+    fixed_dilated_pupils: 'Pupilles dilatées et aréactives',
+    cooling: 'Refroidissement',
+    rigidity: 'Rigidité',
+    lividity: 'Lividités',
+    green_abdominal_patch: 'Tache verte abdominale',
+    examined_for_injuries: 'Corps examiné à la recherche de lésions',
+  },
+  callerRoles: { family: 'Famille', samu: 'SAMU', care_home: 'EHPAD', other: 'Autre' },
+  locationTypes: {
+    home: 'Domicile',
+    care_home: 'EHPAD',
+    public_hospital: 'Hôpital public',
+    private_hospital: 'Établissement privé',
+    other: 'Autre lieu',
+  },
+  datingChoices: { recent: 'Décès récent', older: 'Décès plus ancien', unknown: 'Ancienneté inconnue' },
+  deathTimePrecisions: { actual: 'Réelle', estimated: 'Estimée', unknown: 'Inconnue' },
+  callRecipients: {
+    attending_doctor: 'Médecin traitant',
+    other_doctor: 'Autre médecin',
+    samu: 'SAMU (15)',
+    police: 'Police ou gendarmerie (17)',
+  },
+  notifiedParties: {
+    attending_doctor: 'Médecin traitant',
+    coordinating_doctor: 'Médecin coordonnateur',
+    facility_director: 'Direction de l’établissement',
+  },
+  funeralContactRoles: {
+    family: 'La famille',
+    facility: 'L’établissement',
+    nurse: 'Moi-même',
+    none: 'Personne pour l’instant',
+  },
+  declarationModes: { electronic: 'Électronique', paper: 'Papier' },
+  sexes: { F: 'Féminin', M: 'Masculin' },
+};

@@ -1,0 +1,2 @@
+/** Sign-in and the nurse's role. */
+export type AuthService = Record<string, never>;

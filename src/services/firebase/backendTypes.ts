@@ -1,0 +1,2 @@
+/** The server's documents and publishSeal. */
+export type Backend = Record<string, never>;

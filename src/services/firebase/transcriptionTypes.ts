@@ -1,0 +1,2 @@
+/** Dictation. */
+export type TranscriptionService = Record<string, never>;
