@@ -1,3 +1,20 @@
 import type { common as frenchStrings } from '../fr/common';
 
-export const common: typeof frenchStrings = {};
+export const common: typeof frenchStrings = {
+  appName: 'Égard',
+  yes: 'Yes',
+  no: 'No',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  continue: 'Continue',
+  confirm: 'Confirm',
+  save: 'Save',
+  edit: 'Change',
+  retry: 'Try again',
+  loading: 'Loading…',
+  openSettings: 'Open settings',
+  notRecorded: 'not recorded',
+  textTooLong:
+    'This text is limited to {{maxLength}} characters. The addition was refused; the rest is kept.',
+};

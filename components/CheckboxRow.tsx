@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { rowStyles } from './rowStyles';
+import { useColors } from './theme/useColors';
+import { Touchable } from './Touchable';
+
+interface CheckboxRowProps {
+  label: string;
+  isChecked: boolean;
+  onChange(isChecked: boolean): void;
+}
+
+/** A row of a `Card`. */
+export function CheckboxRow({ label, isChecked, onChange }: CheckboxRowProps): ReactNode {
+  const colors = useColors();
+  return (
+    <Touchable
+      role="checkbox"
+      label={label}
+      aria-checked={isChecked}
+      onPress={() => onChange(!isChecked)}
+      style={isChecked && { backgroundColor: colors.selected }}
+      contentStyle={rowStyles.row}
+    >
+      <Icon
+        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        color={isChecked ? 'primary' : 'outline'}
+      />
+      <AppText style={rowStyles.texts}>{label}</AppText>
+    </Touchable>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { SPACING } from './theme/tokens';
+import { Touchable } from './Touchable';
+import { useChoiceStyle } from './useChoiceStyle';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  hasEqualWidth: boolean;
+  onPress(): void;
+}
+
+function Chip({ label, isSelected, hasEqualWidth, onPress }: ChipProps): ReactNode {
+  const choiceStyle = useChoiceStyle(isSelected);
+  return (
+    <Touchable
+      role="radio"
+      label={label}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[choiceStyle, hasEqualWidth ? styles.equalChip : styles.chip]}
+      contentStyle={styles.content}
+    >
+      {isSelected && <Icon name="check" color="primary" size={18} />}
+      <AppText style={styles.label}>{label}</AppText>
+    </Touchable>
+  );
+}
+
+interface ChoiceChipsProps<Value> {
+  /** The question, for screen readers. The caller shows it. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  onChange(value: Value): void;
+}
+
+/** A single choice among short options. Two options share the width equally. */
+export function ChoiceChips<Value>({ label, options, value, onChange }: ChoiceChipsProps<Value>): ReactNode {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          label={option.label}
+          isSelected={option.value === value}
+          hasEqualWidth={options.length === 2}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  chip: { maxWidth: '100%' },
+  equalChip: { flex: 1 },
+  content: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md - 2,
+    paddingVertical: SPACING.xs,
+  },
+  label: { flexShrink: 1 },
+});
