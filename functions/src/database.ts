@@ -1,0 +1,7 @@
+import { type CollectionReference, getFirestore } from 'firebase-admin/firestore';
+
+export type CollectionName = 'roles' | 'dossiers' | 'seals' | 'supersessions' | 'signInCodes' | 'rateLimits';
+
+export function getCollection(collectionName: CollectionName): CollectionReference {
+  return getFirestore().collection(collectionName);
+}
