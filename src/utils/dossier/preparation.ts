@@ -1,0 +1,40 @@
+import type { DossierData } from '../seal/v1/dossier';
+import { EMPTY_CITY } from './createDraft';
+import { appendEvent } from './events';
+import { pruneHandovers } from './handover';
+import { updateDeceased } from './identity';
+import type { DraftDossier } from './schema';
+
+type PlaceOfDeath = Pick<DossierData, 'locationType' | 'address' | 'deathCity'>;
+
+export function confirmCallTime(dossier: DraftDossier, now: string): DraftDossier {
+  if (dossier.callTimeConfirmed) return dossier;
+  return appendEvent({ ...dossier, callTimeConfirmed: true }, 'call_time_confirmed', now);
+}
+
+/** Replaces the call time. A time that the nurse entered herself is confirmed. */
+export function setCallTime(dossier: DraftDossier, callTime: string, now: string): DraftDossier {
+  return confirmCallTime({ ...dossier, callTime }, now);
+}
+
+/** True unless the nurse entered a home address that differs from the prefill. */
+function isHomeAddressDerived({ deceased, locationType, address, deathCity }: DossierData): boolean {
+  return (
+    !deceased.homeAddressConfirmed ||
+    (locationType === 'home' && deceased.homeAddress === address && deceased.homeCity.name === deathCity.name)
+  );
+}
+
+/** Changes the place of death, with the home address and the handover answers that depend on it. */
+export function updatePlaceOfDeath(dossier: DraftDossier, changes: Partial<PlaceOfDeath>): DraftDossier {
+  const updatedDossier = pruneHandovers({ ...dossier, ...changes });
+  const { locationType, address, deathCity } = updatedDossier;
+  const isUnchanged =
+    locationType === dossier.locationType && address === dossier.address && deathCity === dossier.deathCity;
+  if (isUnchanged || !isHomeAddressDerived(dossier)) return updatedDossier;
+  return updateDeceased(updatedDossier, {
+    homeAddress: locationType === 'home' ? address : '',
+    homeCity: locationType === 'home' ? deathCity : EMPTY_CITY,
+    homeAddressConfirmed: false,
+  });
+}
