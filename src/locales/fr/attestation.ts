@@ -17,6 +17,7 @@ export const attestation = {
     name: 'Prénom et nom',
     rpps: 'Numéro RPPS',
     city: 'Commune d’exercice',
+    callTime: 'Appel reçu',
   },
   deceased: {
     heading: 'Personne décédée',
@@ -24,8 +25,8 @@ export const attestation = {
     usageName: 'Nom d’usage',
     firstNames: 'Prénoms',
     sex: 'Sexe',
-    birth: 'Naissance',
-    describeBirth: (birthDate: string, birthCity: string): string => `${birthDate} à ${birthCity}`,
+    birthDate: 'Date de naissance',
+    birthCity: 'Lieu de naissance',
     deathCity: 'Commune du décès',
     deathTime: 'Date et heure du décès',
     deathTimePrecisions: { actual: 'réelles', estimated: 'estimées', unknown: 'inconnues' },
@@ -36,8 +37,8 @@ export const attestation = {
   calls: { heading: 'Appels à un médecin', reached: 'joint', notReached: 'non joint' },
   statements: {
     heading: 'J’atteste',
-    describeExamination: (examinedAt: string, callTime: string): string =>
-      `avoir examiné le corps de la personne désignée ci-dessus le ${examinedAt} (appel reçu\u00a0: ${callTime})\u00a0;`,
+    describeExamination: (examinedAt: string): string =>
+      `avoir examiné le corps de la personne désignée ci-dessus le ${examinedAt}\u00a0;`,
     describeCertificate: (declarationMode: string, declaredAt: string): string =>
       `avoir établi le certificat de décès (${declarationMode}), ce que j’ai déclaré le ${declaredAt}\u00a0;`,
     declarationModes: { electronic: 'par voie électronique', paper: 'sur papier' },
@@ -48,9 +49,9 @@ export const attestation = {
     'Toute prothèse fonctionnant au moyen d’une pile doit être retirée avant la mise en bière.',
   legalNotices: {
     certified:
-      'Cette attestation est une annexe au certificat de décès. Elle ne remplace ni ce certificat, ni l’acte de décès dressé par la mairie.',
+      'Cette attestation est une annexe au certificat de décès.\nElle ne remplace ni ce certificat, ni l’acte de décès dressé par la mairie.',
     doctor_called:
-      'Cette attestation rend compte d’une intervention infirmière. Elle ne remplace ni le certificat de décès, ni l’acte de décès dressé par la mairie.',
+      'Cette attestation rend compte d’une intervention infirmière.\nElle ne remplace ni le certificat de décès, ni l’acte de décès dressé par la mairie.',
   },
   signature: {
     heading: 'Signature électronique simple',
