@@ -65,7 +65,7 @@ export interface FileService {
 }
 
 export interface DocumentPicker {
-  /** Null when the user cancels. */
+  /** Picks a ZIP file. Null when the user cancels. */
   pickFile(): Promise<FileReader | null>;
 }
 
@@ -77,6 +77,7 @@ export interface Printer {
 }
 
 export interface SharingService {
+  /** Takes over the cache file at `location`, and deletes it once the receiving app has read it. */
   shareFile(location: FileLocation, mimeType: 'application/pdf' | 'application/zip'): Promise<void>;
   shareText(text: string): Promise<void>;
 }
@@ -122,7 +123,7 @@ export interface AppStateService {
 export interface LocalAuthentication {
   hasPasscode(): Promise<boolean>;
   /** Prompts for biometrics or the passcode. False when the user fails or cancels. */
-  authenticate(promptMessage: string): Promise<boolean>;
+  authenticate(promptMessage: string, cancelLabel: string): Promise<boolean>;
 }
 
 export interface ScreenPrivacy {
@@ -136,6 +137,7 @@ export interface BackgroundTaskService {
 }
 
 export interface KeyDerivation {
+  /** Returns 32 bytes. */
   deriveScryptKey(
     passphrase: Uint8Array,
     salt: Uint8Array,
