@@ -4,13 +4,15 @@ import { PaperProvider } from 'react-native-paper';
 
 import { RADIUS } from './tokens';
 import { useColors } from './useColors';
+import { useReducedMotion } from './useReducedMotion';
 
-/** Applies the tokens to Paper, which also turns its animations off under reduced motion. */
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
   const colors = useColors();
+  const isMotionReduced = useReducedMotion();
   const theme = useMemo(
     () => ({
       roundness: RADIUS,
+      animation: { scale: isMotionReduced ? 0 : 1 },
       colors: {
         primary: colors.primary,
         onPrimary: colors.onPrimary,
@@ -25,7 +27,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
         backdrop: colors.backdrop,
       },
     }),
-    [colors],
+    [colors, isMotionReduced],
   );
   return (
     <PaperProvider theme={theme}>

@@ -1,3 +1,56 @@
 import type { copySheet as frenchStrings } from '../fr/copySheet';
 
-export const copySheet: typeof frenchStrings = {};
+export const copySheet: typeof frenchStrings = {
+  header: 'Death certificate',
+  title: 'Copy sheet',
+  subtitle: 'In the order of the certificate. Tap a field to copy it, then paste it into CertDc.',
+  openTool: 'Open official tool',
+  copy: 'Copy',
+  copied: 'Copied',
+  prefilled: 'prefilled',
+  copyFailed: 'Copying failed. Try again, or type the value by hand.',
+  openFailed: 'The browser did not open. Go to {{url}}',
+  unavailable: {
+    title: 'Copy sheet unavailable',
+    message: 'This dossier has no copy sheet, or its content could not be read. Nothing was changed.',
+  },
+  groups: {
+    death: 'Death',
+    identity: 'Identity',
+    home: 'Home',
+    funeral: 'Funeral information',
+    certifier: 'Certifier',
+    other: 'Other information',
+  },
+  dates: {
+    actual: 'Date of death (actual)',
+    estimated: 'Date of death (estimated)',
+    unspecified: 'Date of death',
+    examination: 'Date of examination',
+  },
+  times: {
+    actual: 'Time of death (actual)',
+    estimated: 'Time of death (estimated)',
+    unspecified: 'Time of death',
+    examination: 'Time of examination',
+  },
+  fields: {
+    deathCity: 'Commune of death',
+    deathPostcode: 'Postcode of death',
+    usageName: 'Usage name',
+    surname: 'Birth name',
+    firstNames: 'First names',
+    birthDate: 'Birth date',
+    sex: 'Sex',
+    homeAddress: 'Home address',
+    homePostcode: 'Home postcode',
+    homeCity: 'Home commune',
+    forensicObstacle: 'Forensic obstacle',
+    batteryProsthesis: 'Battery prosthesis',
+    nurseName: 'Surname and first name',
+    rpps: 'Registry number (RPPS)',
+    nurseCity: 'Practice city',
+    locationType: 'Place of death',
+    birthCity: 'Birth city',
+  },
+};
