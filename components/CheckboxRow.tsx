@@ -8,12 +8,14 @@ import { Touchable } from './Touchable';
 
 interface CheckboxRowProps {
   label: string;
+  /** Replaces the text of `label`, which screen readers still hear. */
+  children?: ReactNode;
   isChecked: boolean;
   onChange(isChecked: boolean): void;
 }
 
 /** A row of a `Card`. */
-export function CheckboxRow({ label, isChecked, onChange }: CheckboxRowProps): ReactNode {
+export function CheckboxRow({ label, children, isChecked, onChange }: CheckboxRowProps): ReactNode {
   const colors = useColors();
   return (
     <Touchable
@@ -28,7 +30,7 @@ export function CheckboxRow({ label, isChecked, onChange }: CheckboxRowProps): R
         name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
         color={isChecked ? 'primary' : 'outline'}
       />
-      <AppText style={rowStyles.texts}>{label}</AppText>
+      {children ?? <AppText style={rowStyles.texts}>{label}</AppText>}
     </Touchable>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Heading } from './Heading';
+import { KeyboardClearanceContext } from './keyboardClearance';
 import { SPACING } from './theme/tokens';
 import { useColors } from './theme/useColors';
 
@@ -41,6 +42,7 @@ export function Screen({
   const banner = useContext(ScreenBannerContext);
   const { fontScale } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [keyboardClearance, setKeyboardClearance] = useState(0);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const isFooterPinned = Boolean(footer) && (fontScale < LARGE_FONT_SCALE || !isScrollable);
 
@@ -69,12 +71,12 @@ export function Screen({
         <KeyboardAwareScrollView
           style={styles.fill}
           contentContainerStyle={styles.scrollContent}
-          bottomOffset={(isFooterPinned ? footerHeight : 0) + SPACING.xxl}
+          bottomOffset={(isFooterPinned ? footerHeight : 0) + SPACING.xxl + keyboardClearance}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
         >
           {titleBlock}
-          {children}
+          <KeyboardClearanceContext value={setKeyboardClearance}>{children}</KeyboardClearanceContext>
           {!isFooterPinned && footer}
         </KeyboardAwareScrollView>
       ) : (

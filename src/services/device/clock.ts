@@ -8,5 +8,6 @@ export function createClock(): Clock {
   return {
     getTimestamp: () => moment().format(TIMESTAMP_FORMAT),
     getEpochMs: () => Date.now(),
+    getUtcOffsetMinutes: (epochMs) => moment(epochMs).utcOffset(),
   };
 }

@@ -7,6 +7,8 @@ export interface Clock {
   /** Current time in ISO 8601, to the second, with the UTC offset of the device. */
   getTimestamp(): string;
   getEpochMs(): number;
+  /** UTC offset of the device's time zone at any instant, positive to the east. */
+  getUtcOffsetMinutes(epochMs: number): number;
 }
 
 export interface RandomSource {

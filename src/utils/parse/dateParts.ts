@@ -33,13 +33,13 @@ const DATE_PATTERNS = [
 ];
 const TWO_DIGIT_YEAR = /^((\d\d? ){1,2}\d\d|\d{6})$/;
 
-/** Returns the number of the only month that `word` names or abbreviates, or `word` itself. */
-function replaceMonthName(word: string): string {
-  const monthNumbers = MONTH_NAMES.flatMap((names, index) =>
+/** Returns the number of the only month that a normalised French or English `word` names or abbreviates. */
+export function findMonthNumber(word: string): number | null {
+  if (word.length < MIN_ABBREVIATION_LENGTH) return null;
+  const [monthNumber = null, ...otherNumbers] = MONTH_NAMES.flatMap((names, index) =>
     names.some((name) => name.startsWith(word)) ? [index + 1] : [],
   );
-  const isMonth = word.length >= MIN_ABBREVIATION_LENGTH && monthNumbers.length === 1;
-  return isMonth ? ` ${monthNumbers[0]} ` : word;
+  return otherNumbers.length === 0 ? monthNumber : null;
 }
 
 /** Splits a typed date, day first unless it starts with the year. It does not check the calendar. */
@@ -50,7 +50,9 @@ export function parseDateParts(text: string): ParseResult<DateParts> {
     .replace(/\bxx\b/g, '00');
   // "mars 4 1934" would otherwise be read as 3 April.
   const dayFirstWords = words.replace(/^([a-z]+) (\d\d?) (?=\d)/, '$2 $1 ');
-  const digits = normalizeSearchText(dayFirstWords.replace(/[a-z]+/g, replaceMonthName));
+  const digits = normalizeSearchText(
+    dayFirstWords.replace(/[a-z]+/g, (word) => ` ${findMonthNumber(word) ?? word} `),
+  );
 
   const groups = DATE_PATTERNS.map((pattern) => pattern.exec(digits)?.groups).find(Boolean);
   if (groups?.year) {

@@ -15,6 +15,7 @@ export function createFakeClock(initialTimestamp = '2027-01-12T03:10:00+01:00'):
   return {
     getTimestamp: () => currentTime.format(TIMESTAMP_FORMAT),
     getEpochMs: () => currentTime.valueOf(),
+    getUtcOffsetMinutes: () => currentTime.utcOffset(),
     setTimestamp(timestamp) {
       currentTime = moment.parseZone(timestamp);
     },

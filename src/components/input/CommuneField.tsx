@@ -1,0 +1,107 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { useKeyboardClearance } from '../../../components/keyboardClearance';
+import type { TextFieldProps } from '../../../components/TextField';
+import { SPACING } from '../../../components/theme/tokens';
+import { type Commune, convertCommuneToCity } from '../../utils/commune/searchCommunes';
+import { formatCityWithPostcode } from '../../utils/format/names';
+import type { City } from '../../utils/seal/v1/fields';
+import { FreeTextField } from '../form/FreeTextField';
+import { CommuneSuggestions } from './CommuneSuggestions';
+import { PostcodeInput } from './PostcodeInput';
+
+interface CommuneFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
+  value: City;
+  onChange(city: City): void;
+  /** False where a postcode is of no use, as for a birthplace. */
+  asksPostcode?: boolean;
+}
+
+/** Digits alone are a search by postcode, and must never print as the name of a commune. */
+function convertTextToName(text: string): string {
+  return /^[\d\s]*$/.test(text) ? '' : text;
+}
+
+/** Searches the official list. What is typed is stored at once as free text, until a commune is picked. */
+export function CommuneField({
+  value,
+  onChange,
+  asksPostcode = true,
+  hint,
+  onFocus,
+  onBlur,
+  ...fieldProps
+}: CommuneFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const [typedText, setTypedText] = useState<string | null>(null);
+  const [pickedCommune, setPickedCommune] = useState<Commune | null>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  useKeyboardClearance(isFocused);
+
+  // A city set from outside, as by a scan, ends the search.
+  const isSearching = typedText !== null && !value.isListed && convertTextToName(typedText) === value.name;
+  const query = isSearching ? typedText : null;
+  const isFreeText = !value.isListed && value.name !== '';
+  const postcodes = value.isListed && pickedCommune?.name === value.name ? pickedCommune.postcodes : [];
+  const lacksPostcode = value.isListed && value.postcode === '';
+  // The input stays while its postcode is being typed.
+  const [isPostcodeEdited, setIsPostcodeEdited] = useState(false);
+  const hasPostcodeInput = asksPostcode && !isSearching && (isFreeText || lacksPostcode || isPostcodeEdited);
+  const showsPostcode = asksPostcode && !hasPostcodeInput && !isFocused;
+
+  function handleChangeText(text: string): void {
+    setTypedText(text);
+    setIsPostcodeEdited(false);
+    onChange({ name: convertTextToName(text), postcode: '', isListed: false });
+  }
+
+  function selectCommune(commune: Commune): void {
+    setTypedText(null);
+    setPickedCommune(commune);
+    onChange(convertCommuneToCity(commune));
+    Keyboard.dismiss();
+  }
+
+  function changePostcode(postcode: string): void {
+    setIsPostcodeEdited(true);
+    onChange({ ...value, postcode });
+  }
+
+  return (
+    <View style={styles.field}>
+      <FreeTextField
+        placeholder={t('input.commune.placeholder')}
+        autoCapitalize="words"
+        {...fieldProps}
+        value={query ?? (showsPostcode ? formatCityWithPostcode(value) : value.name)}
+        hint={isFreeText && !isSearching ? t('input.commune.notListed') : hint}
+        warning={
+          query && value.name === '' && !isFocused ? t('input.commune.nameMissing') : fieldProps.warning
+        }
+        trailing={<Icon name="magnify" color="muted" />}
+        onChangeText={handleChangeText}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+      />
+      {query !== null && (
+        <CommuneSuggestions
+          query={query}
+          onSelect={selectCommune}
+          onKeepText={isFreeText ? () => setTypedText(null) : undefined}
+        />
+      )}
+      {hasPostcodeInput && <PostcodeInput city={value} postcodes={postcodes} onChange={changePostcode} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: SPACING.sm } });

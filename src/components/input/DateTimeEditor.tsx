@@ -1,0 +1,115 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, type TextInput, View } from 'react-native';
+
+import { Button } from '../../../components/Button';
+import { ChoiceChips } from '../../../components/ChoiceChips';
+import { FieldMessage } from '../../../components/FieldMessage';
+import { useKeyboardClearance } from '../../../components/keyboardClearance';
+import { SPACING } from '../../../components/theme/tokens';
+import { useDateTimeEditor } from '../../hooks/input/useDateTimeEditor';
+import { formatBirthDate } from '../../utils/format/birthDate';
+import { parseEventDate } from '../../utils/parse/dateTime';
+import { parseTimeOfDay } from '../../utils/parse/timeOfDay';
+import { ParsedField } from './ParsedField';
+
+interface DateTimeEditorProps {
+  value: string | null;
+  onChange(timestamp: string): void;
+  onClose(): void;
+}
+
+export function DateTimeEditor({ value, onChange, onClose }: DateTimeEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const [initialTimestamp] = useState(value);
+  const editor = useDateTimeEditor(initialTimestamp, onChange);
+  const timeInputRef = useRef<TextInput>(null);
+  useKeyboardClearance(true);
+
+  function submit(): void {
+    if (editor.timestamp === null) return;
+    onChange(editor.timestamp);
+    onClose();
+  }
+
+  function cancel(): void {
+    if (initialTimestamp !== null && initialTimestamp !== value) onChange(initialTimestamp);
+    onClose();
+  }
+
+  return (
+    <View style={styles.editor}>
+      <ChoiceChips
+        label={t('input.dateTime.day')}
+        options={[
+          { value: editor.previousDate, label: t('input.dateTime.yesterday') },
+          { value: editor.currentDate, label: t('input.dateTime.today') },
+        ]}
+        value={editor.date}
+        onChange={(date) => editor.updateEntry({ date })}
+      />
+      <View style={styles.row}>
+        <View style={styles.date}>
+          <ParsedField
+            label={t('input.dateTime.date')}
+            placeholder={t('input.dateTime.datePlaceholder')}
+            keyboardType="number-pad"
+            selectTextOnFocus
+            value={editor.date}
+            parse={(text) => parseEventDate(text, editor.currentDate)}
+            format={formatBirthDate}
+            onChange={(date) => editor.updateEntry({ date })}
+            onNext={() => timeInputRef.current?.focus()}
+          />
+        </View>
+        <View style={styles.time}>
+          <ParsedField
+            ref={timeInputRef}
+            label={t('input.dateTime.time')}
+            placeholder={t('input.dateTime.timePlaceholder')}
+            keyboardType="number-pad"
+            autoFocus
+            selectTextOnFocus
+            value={editor.time}
+            parse={parseTimeOfDay}
+            onChange={(time) => editor.updateEntry({ time })}
+            onSubmitEditing={submit}
+          />
+        </View>
+      </View>
+      <FieldMessage
+        error={editor.errorKey === null ? undefined : t(editor.errorKey)}
+        warning={editor.isRepeatedHour ? t('input.dateTime.repeatedHour') : undefined}
+      />
+      {editor.isRepeatedHour && (
+        <ChoiceChips
+          label={t('input.dateTime.repeatedHour')}
+          options={[
+            { value: 0, label: t('input.dateTime.firstOccurrence') },
+            { value: 1, label: t('input.dateTime.secondOccurrence') },
+          ]}
+          value={editor.occurrenceIndex}
+          onChange={(occurrenceIndex) => editor.updateEntry({ occurrenceIndex })}
+        />
+      )}
+      <View style={styles.actions}>
+        <Button variant="text" label={t('common.cancel')} onPress={cancel} />
+        <Button
+          variant="text"
+          icon="check"
+          label={t('input.dateTime.done')}
+          isDisabled={editor.timestamp === null}
+          onPress={submit}
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { gap: SPACING.sm, padding: SPACING.md, paddingBottom: SPACING.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  date: { flexGrow: 1, flexBasis: 140 },
+  time: { flexGrow: 1, flexBasis: 96 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+});

@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { rowStyles } from '../../../components/rowStyles';
+import { SPACING } from '../../../components/theme/tokens';
+import { Touchable } from '../../../components/Touchable';
+import { formatTimestamp } from '../../utils/format/timestamp';
+import { DateTimeEditor } from './DateTimeEditor';
+
+interface DateTimeFieldProps {
+  label: string;
+  value: string | null;
+  /** Receives only valid past timestamps, after each edit. */
+  onChange(timestamp: string): void;
+  /** Marks the label and offers `onConfirm`. */
+  isPrefilled?: boolean;
+  onConfirm?(): void;
+}
+
+/** Shows the stored time. A tap opens its date and time for editing. */
+export function DateTimeField({
+  label,
+  value,
+  onChange,
+  isPrefilled = false,
+  onConfirm,
+}: DateTimeFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const [isEditing, setIsEditing] = useState(false);
+  const visibleLabel = isPrefilled ? t('input.dateTime.prefilledLabel', { label }) : label;
+  const valueText = value === null ? t('common.notRecorded') : formatTimestamp(value);
+  const canConfirm = isPrefilled && !isEditing;
+
+  return (
+    <Card borderColor={isEditing ? 'primary' : 'divider'}>
+      <View style={styles.summary}>
+        <Touchable
+          label={`${visibleLabel}, ${valueText}, ${t('common.edit')}`}
+          aria-expanded={isEditing}
+          onPress={() => setIsEditing(!isEditing)}
+          style={rowStyles.texts}
+          contentStyle={[rowStyles.row, canConfirm && styles.rowBeforeButton]}
+        >
+          <View style={rowStyles.texts}>
+            <AppText variant="secondary" color="muted">
+              {visibleLabel}
+            </AppText>
+            <View style={styles.value}>
+              <AppText
+                variant={value === null ? 'body' : 'bodyStrong'}
+                color={value === null ? 'muted' : 'text'}
+              >
+                {valueText}
+              </AppText>
+              {canConfirm && <Icon name="pencil-outline" color="muted" size={18} />}
+            </View>
+          </View>
+          {!canConfirm && <Icon name={isEditing ? 'chevron-up' : 'pencil-outline'} color="primary" />}
+        </Touchable>
+        {canConfirm && onConfirm && (
+          <View style={styles.confirmButton}>
+            <Button variant="text" label={t('common.confirm')} onPress={onConfirm} />
+          </View>
+        )}
+      </View>
+      {isEditing && <DateTimeEditor value={value} onChange={onChange} onClose={() => setIsEditing(false)} />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center' },
+  rowBeforeButton: { paddingRight: 0 },
+  value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
+  confirmButton: { maxWidth: '50%', marginRight: SPACING.xs },
+});

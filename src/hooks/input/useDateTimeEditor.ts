@@ -1,0 +1,74 @@
+import { useState } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import type { LocaleKey } from '../../locales/createI18n';
+import { formatTimeOfDay, getIsoDate } from '../../utils/format/timestamp';
+import { getPreviousDate, resolveLocalTime } from '../../utils/parse/dateTime';
+import type { ParseResult } from '../../utils/parse/parseResult';
+
+interface DateTimeEntry {
+  date: string | null;
+  time: string | null;
+  /** Which occurrence of a repeated hour was chosen. */
+  occurrenceIndex: number | null;
+}
+
+interface DateTimeEditor extends DateTimeEntry {
+  currentDate: string;
+  previousDate: string;
+  /** Null until the entry names exactly one past instant. */
+  timestamp: string | null;
+  errorKey: LocaleKey | null;
+  isRepeatedHour: boolean;
+  updateEntry(change: Partial<DateTimeEntry>): void;
+}
+
+function selectTimestamp(
+  result: ParseResult<string[]> | null,
+  occurrenceIndex: number | null,
+): string | null {
+  if (!result?.ok) return null;
+  const index = result.value.length === 1 ? 0 : occurrenceIndex;
+  return index === null ? null : (result.value[index] ?? null);
+}
+
+/** Calls `onChange` after each edit that gives a valid timestamp, so that leaving the screen loses nothing. */
+export function useDateTimeEditor(
+  initialTimestamp: string | null,
+  onChange: (timestamp: string) => void,
+): DateTimeEditor {
+  const { clock } = useServices();
+  const currentTimestamp = clock.getTimestamp();
+  const [entry, setEntry] = useState<DateTimeEntry>({
+    date: getIsoDate(initialTimestamp ?? currentTimestamp),
+    time: initialTimestamp && formatTimeOfDay(initialTimestamp),
+    occurrenceIndex: null,
+  });
+
+  function resolveEntry({ date, time }: DateTimeEntry): ParseResult<string[]> | null {
+    if (date === null || time === null) return null;
+    return resolveLocalTime(date, time, {
+      currentTimestamp: clock.getTimestamp(),
+      getUtcOffsetMinutes: clock.getUtcOffsetMinutes,
+      initialTimestamp,
+    });
+  }
+
+  function updateEntry(change: Partial<DateTimeEntry>): void {
+    const newEntry = { ...entry, occurrenceIndex: null, ...change };
+    setEntry(newEntry);
+    const timestamp = selectTimestamp(resolveEntry(newEntry), newEntry.occurrenceIndex);
+    if (timestamp !== null) onChange(timestamp);
+  }
+
+  const result = resolveEntry(entry);
+  return {
+    ...entry,
+    currentDate: getIsoDate(currentTimestamp),
+    previousDate: getPreviousDate(currentTimestamp),
+    timestamp: selectTimestamp(result, entry.occurrenceIndex),
+    errorKey: result && !result.ok ? result.errorKey : null,
+    isRepeatedHour: result?.ok === true && result.value.length > 1,
+    updateEntry,
+  };
+}
