@@ -44,7 +44,20 @@ module.exports = {
     buildPhoneProject('ios'),
     buildPhoneProject('android'),
     { ...nodeOptions, displayName: 'faults', testMatch: ['<rootDir>/test/faults/**/*.test.ts'] },
-    { ...nodeOptions, displayName: 'emulator', testMatch: ['<rootDir>/test/emulator/**/*.test.ts'] },
-    { ...nodeOptions, displayName: 'e2e', testMatch: ['<rootDir>/test/e2e/**/*.test.ts'] },
+    {
+      ...nodeOptions,
+      displayName: 'emulator',
+      testMatch: ['<rootDir>/test/emulator/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/setup/startEmulatorStack.ts',
+      globalTeardown: '<rootDir>/test/setup/stopStack.ts',
+    },
+    {
+      ...nodeOptions,
+      displayName: 'e2e',
+      testMatch: ['<rootDir>/test/e2e/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/setup/startE2eStack.ts',
+      globalTeardown: '<rootDir>/test/setup/stopStack.ts',
+      setupFilesAfterEnv: ['<rootDir>/test/setup/closePages.ts'],
+    },
   ],
 };

@@ -1,0 +1,51 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+
+import type { Locator, Page } from 'playwright-core';
+
+import { listAccessibilityViolations } from '../e2e/support/accessibility';
+import { PHONE_VIEWPORT } from '../e2e/support/browser';
+import { rasterizePdf } from '../e2e/support/pdf';
+
+/** The last variant is the page's usual state, in which the scenario continues. */
+const VARIANTS = [
+  { suffix: '320x568', colorScheme: 'light', viewport: { width: 320, height: 568 }, isAudited: false },
+  { suffix: 'dark', colorScheme: 'dark', viewport: PHONE_VIEWPORT, isAudited: true },
+  { suffix: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT, isAudited: true },
+] as const;
+
+/** Time for React, the insets' CSS transition and the lists to follow a new viewport or scheme. */
+const LAYOUT_DELAY_MS = 300;
+
+export interface Camera {
+  /** Writes `<name>-<light|dark|320x568>.png` and checks the state with axe. */
+  captureScreen(page: Page, name: string, options?: { scrollTo?: Locator }): Promise<void>;
+  /** Writes `<name>-light.png`. */
+  capturePdf(pdf: Uint8Array, name: string): Promise<void>;
+}
+
+async function waitForLayout(page: Page): Promise<void> {
+  await page.waitForTimeout(LAYOUT_DELAY_MS);
+  await page.evaluate('document.fonts.ready.then(() => new Promise(requestAnimationFrame))');
+}
+
+export function createCamera(outputDirectory: string, onViolation: (violation: string) => void): Camera {
+  const getPath = (name: string, suffix: string): string =>
+    path.join(outputDirectory, `${name}-${suffix}.png`);
+  return {
+    async captureScreen(page, name, { scrollTo } = {}) {
+      const violations = new Set<string>();
+      await page.evaluate("document.getElementById('preview-notice')?.setAttribute('hidden', '')");
+      for (const { suffix, colorScheme, viewport, isAudited } of VARIANTS) {
+        await page.setViewportSize(viewport);
+        await page.emulateMedia({ colorScheme });
+        await waitForLayout(page);
+        await scrollTo?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+        await page.screenshot({ path: getPath(name, suffix) });
+        if (isAudited) (await listAccessibilityViolations(page)).forEach((line) => violations.add(line));
+      }
+      violations.forEach((violation) => onViolation(`${name}: ${violation}`));
+    },
+    capturePdf: (pdf, name) => writeFile(getPath(name, 'light'), rasterizePdf(pdf)),
+  };
+}

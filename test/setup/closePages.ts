@@ -1,0 +1,4 @@
+import { closeBrowser, closePages } from '../e2e/support/browser';
+
+afterEach(closePages);
+afterAll(closeBrowser);

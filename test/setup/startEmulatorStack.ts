@@ -1,0 +1,5 @@
+import { startStackForJest } from './startStackForJest';
+
+export default function startEmulatorStack(): Promise<void> {
+  return startStackForJest(['backend']);
+}
