@@ -10,9 +10,9 @@ export const copySheet: typeof frenchStrings = {
   prefilled: 'prefilled',
   copyFailed: 'Copying failed. Try again, or type the value by hand.',
   openFailed: 'The browser did not open. Go to {{url}}',
-  unavailable: {
-    title: 'Copy sheet unavailable',
-    message: 'This dossier has no copy sheet, or its content could not be read. Nothing was changed.',
+  refused: {
+    title: 'No certificate',
+    message: 'A refusal leads to no certificate, so there is nothing to copy.',
   },
   groups: {
     death: 'Death',

@@ -8,10 +8,9 @@ export const copySheet = {
   prefilled: 'prérempli',
   copyFailed: 'La copie a échoué. Réessayez ou recopiez la valeur à la main.',
   openFailed: 'Le navigateur ne s’est pas ouvert. Rendez-vous sur {{url}}',
-  unavailable: {
-    title: 'Fiche indisponible',
-    message:
-      'Ce dossier n’a pas de fiche de recopie, ou son contenu n’a pas pu être lu. Rien n’a été modifié.',
+  refused: {
+    title: 'Pas de certificat',
+    message: 'Un refus ne donne lieu à aucun certificat\u00a0: il n’y a rien à recopier.',
   },
   groups: {
     death: 'Décès',

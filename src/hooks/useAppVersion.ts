@@ -1,0 +1,5 @@
+import { useServices } from '../context/ServicesContext';
+
+export function useAppVersion(): string {
+  return useServices().config.appVersion;
+}
