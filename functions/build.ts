@@ -4,7 +4,7 @@ import path from 'node:path';
 import { buildSync } from 'esbuild';
 
 import { dependencies } from './package.json';
-import { FONT_FILES } from './src/verification/fontFiles';
+import { FONT_FILES } from './src/verification/page/fontFiles';
 
 // Deployment uploads functions/ alone: everything that its package.json does not list is bundled.
 buildSync({

@@ -1,5 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
-import { onCall } from 'firebase-functions/https';
+import { onCall, onRequest } from 'firebase-functions/https';
 import { setGlobalOptions } from 'firebase-functions/options';
 
 import { SERVER_REGION } from '../../src/utils/serverRegion';
@@ -10,6 +10,8 @@ import { handlePublishSeal } from './seal/publishSeal';
 import { createCodeMailer } from './signIn/codeMailer';
 import { handleRedeemSignInCode } from './signIn/redeemSignInCode';
 import { handleRequestSignInCode } from './signIn/requestSignInCode';
+import { handleMatchAttestation } from './verification/matchAttestation';
+import { handleVerifySeal } from './verification/verifySeal';
 
 const SPEECH_TIMEOUT_MS = 45_000;
 
@@ -17,6 +19,8 @@ initializeApp();
 setGlobalOptions({ region: SERVER_REGION, maxInstances: 10, memory: '512MiB' });
 
 export const publishSeal = onCall(handlePublishSeal);
+export const verifySeal = onRequest(handleVerifySeal);
+export const matchAttestation = onRequest(handleMatchAttestation);
 
 export const requestSignInCode = onCall(
   { secrets: [parameters.signInCodeKey, parameters.smtpPassword] },

@@ -1,12 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { FieldValue, getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { createRefusal } from '../callable/refusal';
 import { getCollection } from '../database';
 import { buildSealDocument, buildSealedDossierDocument, type Publication } from './sealDocuments';
 
-/** Returns true when this exact seal is already stored. Throws when another one takes its place. */
+/** Returns true when this exact seal is already stored. Throws when a different one is. */
 async function checkExistingDocuments(transaction: Transaction, publication: Publication): Promise<boolean> {
   const { dossierId, authUid } = publication.content;
   const dossier = await transaction.get(getCollection('dossiers').doc(dossierId));
@@ -56,7 +56,7 @@ export async function storePublication(publication: Publication): Promise<void> 
     );
     transaction.create(getCollection('seals').doc(publication.seal.verifyToken), {
       ...buildSealDocument(publication),
-      receivedAt: new Date().toISOString(),
+      receivedAt: FieldValue.serverTimestamp(),
     });
   });
 }
