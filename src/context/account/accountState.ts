@@ -1,18 +1,15 @@
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { EncryptedFileKind } from '../../services/storage/encryptedFiles';
 import type { ArchiveEntry } from '../../utils/archive/archiveEntry';
 import type { AuditEvent, DeviceSecret, DraftDossier, DraftRecord } from '../../utils/dossier/schema';
 import type { Nurse } from '../../utils/nurse/schema';
 import type { FrozenDossier } from '../../utils/seal/freezeDossier';
 import type { Seal, SealCheckResult } from '../../utils/seal/seal';
+import type { RestoreProgress } from '../../utils/sync/restoreProgress';
+import type { SyncItem } from '../../utils/sync/syncItem';
 
 export type SyncState = 'pending' | 'synced' | 'error';
-
-/** An upload that the server has not acknowledged. */
-export interface SyncItem {
-  kind: 'profile' | 'draft' | 'deletion' | 'seal' | 'event';
-  /** The dossier id, or the event id, or the `authUid` of the profile. */
-  id: string;
-  syncState: Exclude<SyncState, 'synced'>;
-}
 
 export interface SealedDossier {
   dossierId: string;
@@ -33,14 +30,26 @@ export interface AccountState {
   archiveEntries: ArchiveEntry[];
   /** True while an edit exists in memory only. */
   hasSaveFailed: boolean;
+  /** Records that were set aside since the nurse last dismissed the notice. */
+  unreadableRecordCount: number;
+  /** True from the loss of the previous database's key until the nurse dismisses the notice. */
+  hasQuarantinedData: boolean;
   isOffline: boolean;
+  /** True when the last request found no valid Firebase session for this account. */
+  isSessionExpired: boolean;
   syncItems: SyncItem[];
   /** `complete` once this device has fetched everything that the server held. */
   restoreStatus: 'running' | 'interrupted' | 'complete';
+  restoreProgress: RestoreProgress;
+  /** Number of seals on the server, once a restore has asked for it. */
+  serverSealCount: number | null;
 }
 
 export interface AccountActions {
-  /** The four edits below update the state at once and persist in the background. */
+  /**
+   * The four edits below update the state at once and persist in the background. They throw on a
+   * value that fails its schema, since it could not be read back.
+   */
   saveNurse(nurse: Nurse): void;
   addDraft(record: DraftRecord): void;
   /** Sets `updatedAt`. Does nothing when the draft is sealed, deleted or owned by another device. */
@@ -64,10 +73,19 @@ export interface AccountActions {
   importDraft(dossier: DraftDossier): Promise<boolean>;
 
   /** Encrypted files of this account. `id` is a dossier id for a PDF and a dictation id for audio. */
-  writeEncryptedFile(kind: 'attestation' | 'audio', id: string, bytes: Uint8Array): Promise<void>;
+  writeEncryptedFile(kind: EncryptedFileKind, id: string, bytes: Uint8Array): Promise<void>;
   /** Null when the file is missing or cannot be decrypted. */
-  readEncryptedFile(kind: 'attestation' | 'audio', id: string): Promise<Uint8Array | null>;
-  deleteEncryptedFile(kind: 'attestation' | 'audio', id: string): Promise<void>;
+  readEncryptedFile(kind: EncryptedFileKind, id: string): Promise<Uint8Array | null>;
+  deleteEncryptedFile(kind: EncryptedFileKind, id: string): Promise<void>;
 
+  /** Uploads every item, refused ones included, then fetches what is new. Never rejects. */
   syncNow(): Promise<void>;
+  dismissStorageNotice(): void;
+}
+
+/** An open account: its state, its actions and its running sync. */
+export interface AccountStore extends Omit<StoreApi<AccountState>, 'setState'> {
+  actions: AccountActions;
+  /** Stops the sync at once, then writes what is left. Rejects when that write fails. */
+  close(): Promise<void>;
 }

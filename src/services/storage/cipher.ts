@@ -1,0 +1,48 @@
+import { secretbox } from 'tweetnacl';
+
+import {
+  concatenateBytes,
+  decodeBase64,
+  decodeUtf8,
+  encodeBase64,
+  encodeUtf8,
+} from '../../utils/encoding/bytes';
+import type { RandomSource } from '../device/types';
+
+/** Secretbox with a random nonce in front of the ciphertext. Text ciphertexts are base64. */
+export interface Cipher {
+  encryptBytes(plaintext: Uint8Array): Uint8Array;
+  /** Null when the ciphertext is damaged or belongs to another key. */
+  decryptBytes(ciphertext: Uint8Array): Uint8Array | null;
+  encryptText(plaintext: string): string;
+  /** Null when the ciphertext is damaged or belongs to another key. */
+  decryptText(ciphertext: string): string | null;
+}
+
+const BASE64_GROUP_LENGTH = 4;
+
+export function createCipher(key: Uint8Array, random: RandomSource): Cipher {
+  const { nonceLength } = secretbox;
+
+  function encryptBytes(plaintext: Uint8Array): Uint8Array {
+    const nonce = random.getBytes(nonceLength);
+    return concatenateBytes([nonce, secretbox(plaintext, nonce, key)]);
+  }
+
+  function decryptBytes(ciphertext: Uint8Array): Uint8Array | null {
+    if (ciphertext.length < nonceLength) return null;
+    return secretbox.open(ciphertext.subarray(nonceLength), ciphertext.subarray(0, nonceLength), key);
+  }
+
+  return {
+    encryptBytes,
+    decryptBytes,
+    encryptText: (plaintext) => encodeBase64(encryptBytes(encodeUtf8(plaintext))),
+    decryptText(ciphertext) {
+      // decodeBase64 throws on a truncated group.
+      if (ciphertext.length % BASE64_GROUP_LENGTH !== 0) return null;
+      const plaintext = decryptBytes(decodeBase64(ciphertext));
+      return plaintext && decodeUtf8(plaintext);
+    },
+  };
+}

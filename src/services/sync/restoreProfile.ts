@@ -1,0 +1,17 @@
+import { PENDING } from '../../utils/sync/syncItem';
+import { compareVersions } from '../../utils/sync/versionOrder';
+import { buildProfileChange, withUpload } from '../storage/changes';
+import type { Repository } from '../storage/repository';
+import type { RequestSender } from './requestSender';
+
+/** The latest edit wins, whichever device made it. */
+export async function restoreProfile(repository: Repository, sender: RequestSender): Promise<void> {
+  const serverNurse = await sender.send((backend, authUid) => backend.fetchNurse(authUid));
+  const { nurse, authUid, syncItems } = repository.getState();
+  if (serverNurse === null) return;
+  const comparison = nurse === null ? 'server_wins' : compareVersions(nurse, serverNurse);
+  if (comparison === 'server_wins') repository.save(buildProfileChange(serverNurse));
+  if (comparison === 'local_wins' && !syncItems.some(({ id }) => id === authUid)) {
+    repository.save(withUpload({ kind: 'profile', id: authUid, ...PENDING }));
+  }
+}

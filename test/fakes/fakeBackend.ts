@@ -1,0 +1,130 @@
+import { type Backend, BackendError, type Page } from '../../src/services/firebase/backendTypes';
+import type { AuditEvent, DraftDossier } from '../../src/utils/dossier/schema';
+import type { Nurse } from '../../src/utils/nurse/schema';
+import { checkSeal, type Seal } from '../../src/utils/seal/seal';
+
+export interface PublishedSeal {
+  dossierId: string;
+  authUid: string;
+  supersededToken: string | null;
+  seal: Seal;
+}
+
+export interface FakeBackend extends Backend {
+  documents: {
+    nurses: Map<string, Nurse>;
+    drafts: Map<string, DraftDossier>;
+    /** By dossier id, in order of publication. */
+    seals: Map<string, PublishedSeal>;
+    events: Map<string, AuditEvent>;
+  };
+  setOnline(isOnline: boolean): void;
+  /** Every account has the role until it is removed here. */
+  setRole(authUid: string, hasRole: boolean): void;
+}
+
+/** An in-memory server that follows the security rules and the contract of `publishSeal`. */
+export function createFakeBackend({ pageSize = 25 } = {}): FakeBackend {
+  const documents: FakeBackend['documents'] = {
+    nurses: new Map(),
+    drafts: new Map(),
+    seals: new Map(),
+    events: new Map(),
+  };
+  const uidsWithoutRole = new Set<string>();
+  let isOnline = true;
+
+  async function read<Result>(getResult: () => Result): Promise<Result> {
+    if (!isOnline) throw new BackendError('unreachable');
+    return JSON.parse(JSON.stringify(getResult() ?? null));
+  }
+
+  async function write(authUid: string, apply: () => unknown): Promise<void> {
+    if (!isOnline) throw new BackendError('unreachable');
+    if (uidsWithoutRole.has(authUid)) throw new BackendError('not_authorised');
+    apply();
+  }
+
+  function listOwned<Item extends { authUid: string }>(items: Map<string, Item>, authUid: string): Item[] {
+    return [...items.values()].filter((item) => item.authUid === authUid);
+  }
+
+  function getPageById<Item extends { id: string }>(items: Item[], cursor: string | null): Page<Item> {
+    const pageItems = items
+      .filter(({ id }) => cursor === null || id > cursor)
+      .sort((first, second) => (first.id < second.id ? -1 : 1))
+      .slice(0, pageSize);
+    return {
+      items: pageItems,
+      cursor: pageItems.at(-1)?.id ?? cursor,
+      hasMore: pageItems.length === pageSize,
+    };
+  }
+
+  function assertWritableDraft(authUid: string, dossierId: string): void {
+    const ownerUid = documents.drafts.get(dossierId)?.authUid ?? authUid;
+    if (ownerUid !== authUid || documents.seals.has(dossierId)) throw new BackendError('not_authorised');
+  }
+
+  function publishSeal(authUid: string, seal: Seal): void {
+    const check = checkSeal(seal);
+    if (check.status !== 'valid' || check.content.authUid !== authUid)
+      throw new BackendError('invalid_content');
+    const { dossierId, supersededToken } = check.content;
+    const published = documents.seals.get(dossierId);
+    if (published?.seal.verifyToken === seal.verifyToken) return;
+    if (published) throw new BackendError('already_sealed');
+    if (supersededToken !== null) {
+      const seals = listOwned(documents.seals, authUid);
+      if (!seals.some((other) => other.seal.verifyToken === supersededToken)) {
+        throw new BackendError('original_not_published');
+      }
+      if (seals.some((other) => other.supersededToken === supersededToken)) {
+        throw new BackendError('already_superseded');
+      }
+    }
+    documents.drafts.delete(dossierId);
+    documents.seals.set(dossierId, { dossierId, authUid, supersededToken, seal });
+  }
+
+  return {
+    documents,
+    setOnline(nextIsOnline) {
+      isOnline = nextIsOnline;
+    },
+    setRole(authUid, hasRole) {
+      if (hasRole) uidsWithoutRole.delete(authUid);
+      else uidsWithoutRole.add(authUid);
+    },
+
+    saveNurse: (authUid, nurse) => write(authUid, () => documents.nurses.set(authUid, nurse)),
+    saveDraft: (authUid, dossier) =>
+      write(authUid, () => {
+        assertWritableDraft(authUid, dossier.id);
+        documents.drafts.set(dossier.id, dossier);
+      }),
+    deleteDraft: (authUid, dossierId) =>
+      write(authUid, () => {
+        assertWritableDraft(authUid, dossierId);
+        documents.drafts.delete(dossierId);
+      }),
+    publishSeal: (authUid, seal) => write(authUid, () => publishSeal(authUid, seal)),
+    saveEvent: (authUid, event) => write(authUid, () => documents.events.set(event.id, event)),
+
+    fetchNurse: (authUid) => read(() => documents.nurses.get(authUid) ?? null),
+    fetchDrafts: (authUid, cursor) => read(() => getPageById(listOwned(documents.drafts, authUid), cursor)),
+    countSeals: (authUid) => read(() => listOwned(documents.seals, authUid).length),
+    fetchSeals: (authUid, cursor) =>
+      read(() => {
+        const startIndex = Number(cursor ?? 0);
+        const seals = listOwned(documents.seals, authUid).slice(startIndex, startIndex + pageSize);
+        return {
+          items: seals.map(({ dossierId, seal }) => ({ dossierId, seal })),
+          cursor: seals.length === 0 ? cursor : String(startIndex + seals.length),
+          hasMore: seals.length === pageSize,
+        };
+      }),
+    countEvents: (authUid) => read(() => listOwned(documents.events, authUid).length),
+    fetchEvents: (authUid, cursor) => read(() => getPageById(listOwned(documents.events, authUid), cursor)),
+  };
+}
