@@ -1,3 +1,4 @@
+import type { Language } from '../../utils/server/contracts';
 import type { Unsubscribe } from '../device/types';
 
 export interface AuthUser {
@@ -14,7 +15,7 @@ export interface AuthService {
   subscribe(listener: (authUid: string | null) => void): Unsubscribe;
   signInWithPassword(email: string, password: string): Promise<AuthUser>;
   /** Resolves alike for known and unknown addresses. */
-  requestSignInCode(email: string, language: 'fr' | 'en'): Promise<void>;
+  requestSignInCode(email: string, language: Language): Promise<void>;
   signInWithCode(email: string, code: string): Promise<AuthUser>;
   /** Rejects with `recent_sign_in_required` a few minutes after sign-in. */
   setPassword(password: string): Promise<void>;

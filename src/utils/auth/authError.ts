@@ -5,6 +5,7 @@ export type AuthFailureReason =
   | 'invalid_code'
   | 'account_disabled'
   | 'too_many_requests'
+  | 'too_many_attempts'
   | 'weak_password'
   | 'recent_sign_in_required'
   | 'session_expired'

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { BrandHeader } from '../../../components/BrandHeader';
+import { Button } from '../../../components/Button';
+import { EmptyState } from '../../../components/EmptyState';
+import { LoadingState } from '../../../components/LoadingState';
+import { Screen } from '../../../components/Screen';
+import { SignOutButton } from '../../components/account/SignOutButton';
+import { useAuthRequest } from '../../hooks/account/useAuthRequest';
+import { useAccountActions, useAccountState } from '../../hooks/useAccount';
+
+/** Shown until the server has said whether it holds a profile. */
+export function FirstRestoreScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { syncNow } = useAccountActions();
+  const request = useAuthRequest<'retry'>();
+  const isInterrupted = useAccountState((state) => state.restoreStatus === 'interrupted');
+
+  if (!isInterrupted) {
+    return (
+      <Screen header={<BrandHeader />}>
+        <LoadingState label={t('account.restore.running')} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      header={<BrandHeader />}
+      footer={
+        <>
+          <SignOutButton />
+          <Button
+            label={t('common.retry')}
+            isBusy={request.pendingName !== null}
+            onPress={() => request.send('retry', syncNow)}
+          />
+        </>
+      }
+    >
+      <EmptyState
+        icon="cloud-off-outline"
+        iconColor="warning"
+        title={t('account.restore.interruptedTitle')}
+        message={t('account.restore.interruptedMessage')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import type { LocaleKey } from '../../locales/createI18n';
+import { parseRpps } from '../parse/rpps';
+import type { ParseResult } from '../parse/parseResult';
+import type { City } from '../seal/v1/fields';
+import type { Nurse } from './schema';
+
+export type NurseIdentity = Pick<Nurse, 'firstName' | 'surname' | 'city' | 'rpps'>;
+
+export interface ProfileForm {
+  firstName: string;
+  surname: string;
+  city: City;
+  rppsText: string;
+}
+
+export type ProfileErrors = Partial<Record<keyof ProfileForm, LocaleKey>>;
+
+export type ProfileValidation = { ok: true; identity: NurseIdentity } | { ok: false; errors: ProfileErrors };
+
+export function createProfileForm(nurse: NurseIdentity | null): ProfileForm {
+  return {
+    firstName: nurse?.firstName ?? '',
+    surname: nurse?.surname ?? '',
+    city: nurse?.city ?? { name: '', postcode: '', isListed: false },
+    rppsText: nurse?.rpps ?? '',
+  };
+}
+
+export function hasProfileChanged(form: ProfileForm, nurse: NurseIdentity): boolean {
+  return (
+    form.firstName !== nurse.firstName ||
+    form.surname !== nurse.surname ||
+    form.city.name !== nurse.city.name ||
+    form.city.postcode !== nurse.city.postcode ||
+    form.rppsText !== (nurse.rpps ?? '')
+  );
+}
+
+function parseOptionalRpps(text: string): ParseResult<string | null> {
+  return text.trim() === '' ? { ok: true, value: null } : parseRpps(text);
+}
+
+export function validateProfileForm({ firstName, surname, city, rppsText }: ProfileForm): ProfileValidation {
+  const rpps = parseOptionalRpps(rppsText);
+  const errors: ProfileErrors = {};
+  if (firstName.trim() === '') errors.firstName = 'account.profile.firstNameRequired';
+  if (surname.trim() === '') errors.surname = 'account.profile.surnameRequired';
+  if (city.name.trim() === '') errors.city = 'account.profile.cityRequired';
+  if (!rpps.ok) return { ok: false, errors: { ...errors, rppsText: rpps.errorKey } };
+  if (Object.keys(errors).length > 0) return { ok: false, errors };
+  return { ok: true, identity: { firstName, surname, city, rpps: rpps.value } };
+}
