@@ -58,6 +58,8 @@ export interface AccountActions {
   deleteDraft(dossierId: string): void;
   /** Resolves once every edit so far is on disk; rejects when the write fails. */
   flushWrites(): Promise<void>;
+  /** Like `flushWrites`, with the outcome in `hasSaveFailed` only. */
+  retrySave(): void;
 
   /** One local write. A repeated call returns the same seal. Rejects when the write fails. */
   sealDraft(frozenDossier: FrozenDossier): Promise<Seal>;

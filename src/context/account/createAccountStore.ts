@@ -45,6 +45,7 @@ function createActions(context: ActionContext): AccountActions {
     ...createImportActions(context),
     sealDraft: (frozenDossier) => sealDraft(context, frozenDossier),
     flushWrites: repository.flush,
+    retrySave: repository.flushInBackground,
     writeEncryptedFile: files.writeFile,
     readEncryptedFile: files.readFile,
     deleteEncryptedFile: files.deleteFile,

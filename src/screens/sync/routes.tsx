@@ -1,9 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { Stack } from '../navigation/stack';
+import { SyncStatusScreen } from './SyncStatusScreen';
+
 export type SyncRoutes = {
   SyncStatus: undefined;
 };
 
 export function renderSyncScreens(): ReactNode {
-  return null;
+  return <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />;
 }

@@ -25,7 +25,7 @@ export function isAwaitingOriginal(queue: SyncItem[], item: SyncItem): boolean {
 }
 
 /** Items that failed least go first, so that one which always fails cannot hold up the others. */
-export function sortForUpload(items: SyncItem[], failureCounts: ReadonlyMap<string, number>): SyncItem[] {
+export function sortForUpload(items: SyncItem[], failureCounts = new Map<string, number>()): SyncItem[] {
   const getFailureCount = ({ id }: SyncItem): number => failureCounts.get(id) ?? 0;
   return [...items].sort(
     (first, second) =>
