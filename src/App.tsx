@@ -34,12 +34,12 @@ export function App({ services }: { services: Services }): ReactNode {
             <I18nextProvider i18n={i18n}>
               <ThemeProvider>
                 <SessionProvider>
-                  {/* Below the session, so that a crash leaves the account store and its writes running. */}
-                  <ErrorBoundary>
-                    <SessionGate>
+                  <SessionGate>
+                    {/* Inside the gate, so that a crash leaves the account store and the app lock running. */}
+                    <ErrorBoundary>
                       <RootNavigator />
-                    </SessionGate>
-                  </ErrorBoundary>
+                    </ErrorBoundary>
+                  </SessionGate>
                 </SessionProvider>
               </ThemeProvider>
             </I18nextProvider>

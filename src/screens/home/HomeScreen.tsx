@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { BrandHeader } from '../../../components/BrandHeader';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
+import { ReadOnlyNotice } from '../../components/account/ReadOnlyNotice';
 import { WeeklyCard } from '../../components/archive/WeeklyCard';
 import { DraftList } from '../../components/home/DraftList';
 import { RestoreProgress } from '../../components/sync/RestoreProgress';
@@ -31,6 +32,7 @@ export function HomeScreen(): ReactNode {
       title={t('home.title')}
       footer={canEdit && <Button icon="plus" label={t('home.newDossier')} onPress={startDossier} />}
     >
+      <ReadOnlyNotice />
       <RestoreProgress />
       <DraftList onOpen={(dossier) => openDraft(navigation, dossier)} />
       <WeeklyCard />
