@@ -32,5 +32,6 @@ export async function startStack(
   assertEmulatorTools();
   findChromium();
   for (const part of parts) await assertPortsAvailable(PORTS_BY_PART[part]);
+  console.log(`Starting the ${parts.join(' and the ')}. This takes a minute or two.`);
   return Promise.all(parts.map((part) => (part === 'backend' ? startBackend(onEmail) : startPreview())));
 }

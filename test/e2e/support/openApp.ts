@@ -90,12 +90,7 @@ export async function openApp(options: AppOptions = {}): Promise<SignedInApp> {
     .map((record) => ({ ...record, dossier: assignDraft(record.dossier) }));
   const newSeals = (options.sealedDrafts ?? []).map((draft) => buildSeal(assignDraft(draft), nurse));
   const seals = [...(options.seals ?? []), ...newSeals];
-  const seed = {
-    nurse: options.nurse === null ? null : nurse,
-    drafts,
-    seals,
-    isUploaded: !options.device?.isOffline,
-  };
+  const seed = { nurse: options.nurse === null ? null : nurse, drafts, seals };
   const previewPage = await openPreview(options, { credentials: account, seed });
   return { ...previewPage, account, drafts: drafts.map((record) => record.dossier), seals };
 }

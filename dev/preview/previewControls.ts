@@ -1,0 +1,33 @@
+import type { Services } from '../../src/services/types';
+import type { Credentials } from '../emulators/createEmulatorAccount';
+import { type DeviceSeed, seedDevice } from '../seed/seedDevice';
+import { type DeviceSettings, updateDeviceSettings } from './deviceSettings';
+import { outputLog } from './fakes/previewOutputs';
+
+/** The state that a test wants the phone in before the app starts. */
+export interface PreviewSetup {
+  settings: Partial<DeviceSettings>;
+  signIn?: { credentials: Credentials; seed: DeviceSeed };
+}
+
+declare global {
+  interface Window {
+    /** For tests and the browser console. */
+    egard: { updateDeviceSettings: typeof updateDeviceSettings; outputLog: typeof outputLog };
+    /** Defined by the test runner. Returns null after a reload. */
+    takePreviewSetup?(): Promise<PreviewSetup | null>;
+  }
+}
+
+export async function installPreviewControls(services: Services): Promise<void> {
+  window.egard = { updateDeviceSettings, outputLog };
+  const setup = await window.takePreviewSetup?.();
+  if (!setup) return;
+  const { settings, signIn } = setup;
+  const { clockOffsetMs = 0, isOffline = false } = settings;
+  updateDeviceSettings({ clockOffsetMs });
+  if (signIn) {
+    await seedDevice(services, signIn.credentials, signIn.seed, () => updateDeviceSettings({ isOffline }));
+  }
+  updateDeviceSettings(settings);
+}

@@ -1,0 +1,41 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+
+import { seedDevice } from '../../dev/seed/seedDevice';
+import { App } from '../../src/App';
+import type { DraftDossier, DraftRecord } from '../../src/utils/dossier/schema';
+import type { Nurse } from '../../src/utils/nurse/schema';
+import type { Seal } from '../../src/utils/seal/seal';
+import { AUTH_UID, buildNurse } from '../builders/dossiers';
+import { createFakeServices, type FakeServices } from './createFakeServices';
+import { toDraftRecord } from './toDraftRecord';
+
+export const FAKE_ACCOUNT = {
+  authUid: AUTH_UID,
+  email: 'claire.bonnet@example.org',
+  password: 'correct horse battery',
+  hasRole: true,
+};
+
+export interface RenderAppOptions {
+  /** Null saves no profile. */
+  nurse?: Nurse | null;
+  /** They keep their ids and belong to this device. */
+  drafts?: (DraftDossier | DraftRecord)[];
+  seals?: Seal[];
+  language?: 'en' | 'fr';
+  /** False leaves the device as it is: at sign-in when new, or restarted when `services` is reused. */
+  isSignedIn?: boolean;
+  services?: FakeServices;
+}
+
+/** Renders the whole app on fake services, and waits for its first screen. */
+export async function renderApp(options: RenderAppOptions = {}): Promise<{ services: FakeServices }> {
+  const { nurse = buildNurse(), drafts = [], seals = [], language, isSignedIn = true } = options;
+  const services = options.services ?? createFakeServices({ languageCode: language });
+  if (isSignedIn || options.services === undefined) services.auth.addAccount(FAKE_ACCOUNT);
+  if (isSignedIn)
+    await seedDevice(services, FAKE_ACCOUNT, { nurse, drafts: drafts.map(toDraftRecord), seals });
+  render(<App services={services} />);
+  await waitFor(() => expect(screen.queryAllByRole('header')).not.toHaveLength(0));
+  return { services };
+}
