@@ -1,5 +1,12 @@
 import type { ReactNode } from 'react';
 
+import { Stack } from '../navigation/stack';
+import { ArchiveDetailScreen } from './ArchiveDetailScreen';
+import { QrCodeScreen } from './QrCodeScreen';
+import { SealConfirmationScreen } from './SealConfirmationScreen';
+import { SealedScreen } from './SealedScreen';
+import { WeeklyDeclarationScreen } from './WeeklyDeclarationScreen';
+
 export type ArchiveRoutes = {
   SealConfirmation: { dossierId: string };
   Sealed: { dossierId: string };
@@ -9,5 +16,13 @@ export type ArchiveRoutes = {
 };
 
 export function renderArchiveScreens(): ReactNode {
-  return null;
+  return (
+    <Stack.Group>
+      <Stack.Screen name="SealConfirmation" component={SealConfirmationScreen} />
+      <Stack.Screen name="Sealed" component={SealedScreen} />
+      <Stack.Screen name="ArchiveDetail" component={ArchiveDetailScreen} />
+      <Stack.Screen name="QrCode" component={QrCodeScreen} />
+      <Stack.Screen name="WeeklyDeclaration" component={WeeklyDeclarationScreen} />
+    </Stack.Group>
+  );
 }

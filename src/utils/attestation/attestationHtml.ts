@@ -37,16 +37,18 @@ function renderList(className: string, items: string[]): Html {
 function renderFacts(values: AttestationValues): Html {
   const facts = formatAttestationFacts(values);
   const { nurseRows, deceasedRows, calls } = facts;
-  const { scale, heightPt } = fitFacts(facts);
-  return html`<section class="facts" style="height: ${heightPt}pt">
-    <div style="width: ${FACTS_LAYOUT.widthPt / scale}pt; transform: scale(${scale})">
-      ${renderHeading(attestation.nurse.heading)}
-      <dl>${nurseRows.map(renderRow)}</dl>
-      ${renderHeading(attestation.deceased.heading)}
-      <dl>${deceasedRows.map(renderRow)}</dl>
-      ${calls.length > 0 ? [renderHeading(attestation.calls.heading), renderList('calls', calls)] : null}
-    </div>
+  const section = html`<section class="facts">
+    ${renderHeading(attestation.nurse.heading)}
+    <dl>${nurseRows.map(renderRow)}</dl>
+    ${renderHeading(attestation.deceased.heading)}
+    <dl>${deceasedRows.map(renderRow)}</dl>
+    ${calls.length > 0 ? [renderHeading(attestation.calls.heading), renderList('calls', calls)] : null}
   </section>`;
+  const { scale, heightPt } = fitFacts(facts);
+  if (scale === 1) return section;
+  return html`<div class="scaled" style="height: ${heightPt}pt">
+    <div style="width: ${FACTS_LAYOUT.widthPt / scale}pt; transform: scale(${scale})">${section}</div>
+  </div>`;
 }
 
 function listStatements(values: AttestationValues): string[] {

@@ -46,8 +46,9 @@ header { display: flex; justify-content: space-between; align-items: baseline; }
 .correction, .prosthesis { margin-top: 8pt; padding-left: 8pt; border-left: 2pt solid ${SEAL}; }
 .correction { font-size: 9.5pt; }
 
-.facts { overflow: hidden; contain: strict; line-height: ${lineHeightPt}pt; }
-.facts > div { transform-origin: 0 0; }
+.scaled { overflow: hidden; contain: strict; }
+.scaled > div { transform-origin: 0 0; }
+.facts { line-height: ${lineHeightPt}pt; }
 .heading { display: flex; align-items: flex-end; height: ${headingHeightPt}pt; padding-bottom: 4pt; }
 .row, .calls { display: flex; padding: ${rowPaddingPt}pt 0; border-top: ${rowBorderPt}pt solid ${RULE}; }
 .row dt { flex: none; width: ${labelWidthPt}pt; color: ${MUTED}; }

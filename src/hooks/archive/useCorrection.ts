@@ -1,0 +1,42 @@
+import { useRef } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import { generateHmacKey, generateUuid } from '../../services/identifiers';
+import { createCorrectionDraft, findOpenCorrection } from '../../utils/archive/correction';
+import { createDeviceSecret } from '../../utils/dossier/createDraft';
+import type { DraftDossier } from '../../utils/dossier/schema';
+import { useAccountActions, useAccountState } from '../useAccount';
+import type { VerifiedDossier } from './useSealedDossier';
+
+export interface Correction {
+  /** The unsealed correction of this dossier, if there is one. */
+  openCorrection: DraftDossier | null;
+  createCorrection(): DraftDossier;
+}
+
+export function useCorrection({ seal, content, deviceSecret }: VerifiedDossier): Correction {
+  const { clock, random } = useServices();
+  const { addDraft } = useAccountActions();
+  const deviceId = useAccountState((state) => state.deviceId);
+  const openCorrection = useAccountState((state) =>
+    findOpenCorrection(Object.values(state.drafts), seal.verifyToken, state.deviceId),
+  );
+  // The second tap of a double tap runs before `openCorrection` is updated.
+  const createdDraft = useRef<DraftDossier | null>(null);
+
+  function createCorrection(): DraftDossier {
+    if (createdDraft.current !== null) return createdDraft.current;
+    const id = generateUuid(random);
+    const dossier = createCorrectionDraft(seal, content, { id, deviceId, createdAt: clock.getTimestamp() });
+    const hmacKey = generateHmacKey(random);
+    addDraft({
+      dossier,
+      deviceSecret: deviceSecret ? { ...deviceSecret, hmacKey } : createDeviceSecret(hmacKey),
+      dictations: [],
+    });
+    createdDraft.current = dossier;
+    return dossier;
+  }
+
+  return { openCorrection, createCorrection };
+}

@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+
+import { useServices } from '../../context/ServicesContext';
+import {
+  type DeclaredCertification,
+  filterByWeek,
+  getIsoWeek,
+  type IsoWeek,
+  listCertifications,
+} from '../../utils/archive/weeklyDeclaration';
+import { getIsoDate } from '../../utils/format/timestamp';
+import { type Archive, useArchive } from './useArchive';
+
+export interface WeeklyDeclaration {
+  archive: Archive;
+  week: IsoWeek;
+  certifications: DeclaredCertification[];
+}
+
+/** The certifications of the week that lies `weekOffset` weeks after the current one. */
+export function useWeeklyDeclaration(weekOffset: number): WeeklyDeclaration {
+  const { clock } = useServices();
+  const archive = useArchive();
+  const allCertifications = useMemo(() => listCertifications(archive.items), [archive.items]);
+  const week = getIsoWeek(getIsoDate(clock.getTimestamp()), weekOffset);
+  return { archive, week, certifications: filterByWeek(allCertifications, week) };
+}
