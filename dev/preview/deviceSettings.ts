@@ -12,6 +12,8 @@ export interface DeviceSettings {
   hasPasscode: boolean;
   isUnlockAccepted: boolean;
   isPrinterFailing: boolean;
+  /** Applies to the dictations recorded while it is set. */
+  isSpeechProviderFailing: boolean;
   /** Applies while the page is visible. A hidden page is always in the background. */
   appStatus: AppStatus;
   cameraPermission: PermissionStatus;
@@ -28,6 +30,7 @@ const DEFAULT_SETTINGS: DeviceSettings = {
   hasPasscode: true,
   isUnlockAccepted: true,
   isPrinterFailing: false,
+  isSpeechProviderFailing: false,
   appStatus: 'active',
   cameraPermission: 'granted',
   microphonePermission: 'granted',

@@ -1,1 +1,115 @@
-export const capture = {};
+export const capture = {
+  documentTypes: {
+    national_id: 'Carte nationale d’identité',
+    passport: 'Passeport',
+    residence_permit: 'Titre de séjour',
+  },
+  scan: {
+    header: 'Pièce d’identité',
+    title: 'Cadrez la pièce',
+    privacy: 'La lecture se fait sur ce téléphone. La photo n’est ni conservée ni envoyée.',
+    requesting: 'Ouverture de l’appareil photo…',
+    turnTorchOn: 'Allumer la lampe',
+    turnTorchOff: 'Éteindre la lampe',
+    typeInstead: 'Saisir à la main',
+    sides: {
+      oldCard: { label: 'Carte d’identité d’avant 2021', side: 'Le côté de la photo' },
+      recentCard: { label: 'Carte récente ou titre de séjour', side: 'Le côté de la photo, puis le dos' },
+      passport: { label: 'Passeport', side: 'La page de la photo' },
+    },
+    frontRead: 'Noms lus. Montrez maintenant les lignes à chevrons <<<, au dos d’une carte récente.',
+    slowTitle: 'La lecture n’aboutit pas',
+    slowMessage: 'Posez la pièce à plat, sans reflet, avec les lignes à chevrons <<< dans le cadre.',
+    usePartial: 'Voir ce qui a été lu',
+    deniedTitle: 'Appareil photo non autorisé',
+    deniedMessage: 'Saisissez l’identité à la main, ou autorisez l’appareil photo dans les réglages.',
+    failedTitle: 'Appareil photo indisponible',
+    failedMessage: 'Votre dossier est intact. Réessayez, ou saisissez l’identité à la main.',
+  },
+  review: {
+    title: 'Vérifiez la lecture',
+    subtitle: 'Comparez avec la pièce, accents compris. Seules les lignes cochées seront reprises.',
+    fields: {
+      surname: 'Nom de naissance',
+      usageName: 'Nom d’usage',
+      firstNames: 'Prénoms',
+      birthDate: 'Date de naissance',
+      sex: 'Sexe',
+      birthCity: 'Lieu de naissance',
+      idDocLabel: 'Type de pièce',
+      idNumber: 'Numéro de la pièce',
+    },
+    keeps: 'Votre saisie est gardée\u00a0: {{value}}',
+    replaces: 'Remplacera votre saisie\u00a0: {{value}}',
+    truncated: 'Le nom ou les prénoms sont peut-être coupés. Complétez-les dans le formulaire.',
+    birthDateUnread: 'La date de naissance n’a pas pu être lue avec certitude. Elle reste à saisir.',
+    fill: 'Remplir le formulaire',
+    keepAll: 'Garder ma saisie',
+    rescan: 'Scanner à nouveau',
+  },
+  dictation: {
+    fieldLabel: 'Notes de contexte',
+    start: 'Dicter',
+    recording: 'Enregistrement',
+    level: 'Niveau du micro',
+    privacyHint: 'Ne dictez ni nom, ni date de naissance, ni numéro.',
+    stop: 'Terminer',
+    play: 'Écouter ({{duration}})',
+    stopPlayback: 'Arrêter l’écoute',
+    playbackFailed: 'L’enregistrement n’a pas pu être lu. Écrivez le texte à la main.',
+    retry: 'Relancer la transcription',
+    discard: 'Supprimer la dictée',
+    discardTitle: 'Supprimer cette dictée\u00a0?',
+    discardMessage: 'L’enregistrement sera effacé sans être transcrit. Le texte déjà écrit est conservé.',
+    discardConfirm: 'Supprimer',
+    pendingTitle_one: 'Une dictée n’est pas encore transcrite',
+    pendingTitle_other: '{{count}} dictées ne sont pas encore transcrites',
+    pendingMessage: 'Avant de sceller, attendez la transcription ou supprimez l’enregistrement.',
+    states: {
+      transcribing: {
+        title: 'Transcription en cours…',
+        message: 'Le texte s’ajoutera à la suite de vos notes.',
+      },
+      offline: {
+        title: 'Dictée en attente de réseau',
+        message: 'Elle est chiffrée sur ce téléphone et sera transcrite au retour du réseau.',
+      },
+      retrying: {
+        title: 'Transcription retardée',
+        message: 'Le service ne répond pas. Un nouvel essai aura lieu dans un instant.',
+      },
+      failed: {
+        title: 'Échec de la transcription, écrivez le texte',
+        message: 'L’enregistrement est conservé\u00a0: écoutez-le, puis supprimez-le.',
+      },
+      too_long: {
+        title: 'La dictée ne tient pas dans les notes',
+        message:
+          'Elles sont limitées à {{maxLength}} caractères. Raccourcissez-les, puis relancez la transcription.',
+      },
+    },
+    notices: {
+      denied: {
+        title: 'Micro non autorisé',
+        message: 'Écrivez vos notes, ou autorisez le micro dans les réglages.',
+      },
+      unavailable: {
+        title: 'Micro indisponible',
+        message: 'Un appel ou une autre application l’utilise peut-être. Réessayez, ou écrivez vos notes.',
+      },
+      interrupted: {
+        title: 'Dictée interrompue',
+        message: 'Ce que vous aviez déjà dit est conservé. Dictez à nouveau pour la suite.',
+      },
+      limitReached: {
+        title: 'Une dictée dure 5 minutes au plus',
+        message: 'Ce que vous avez dit est conservé. Dictez à nouveau pour la suite.',
+      },
+      empty: { title: 'Rien n’a été enregistré', message: 'Dictez à nouveau, ou écrivez vos notes.' },
+      notSaved: {
+        title: 'La dictée n’est pas sauvegardée',
+        message: 'Libérez de l’espace sur le téléphone, puis réessayez sans quitter cet écran.',
+      },
+    },
+  },
+};

@@ -8,9 +8,9 @@ import {
   requestRecordingPermissionsAsync,
   setAudioModeAsync,
 } from 'expo-audio';
-import { randomUUID } from 'expo-crypto';
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 
+import { createTemporaryDirectory, deleteIfExists } from './filePaths';
 import type { AudioService, Recording } from './types';
 
 /** Mono AAC for speech: 5 minutes take 1.8 MB. The library's low-quality preset is AMR on Android. */
@@ -26,10 +26,6 @@ const RECORDING_OPTIONS: RecordingOptions = {
 };
 const SILENCE_DB = -60;
 
-function deleteFile(file: File): void {
-  if (file.exists) file.delete();
-}
-
 /** Returns what was recorded, and leaves neither a clear file nor an open microphone. */
 async function finishRecording(recorder: AudioRecorder): Promise<Uint8Array> {
   const file = recorder.uri ? new File(recorder.uri) : null;
@@ -38,7 +34,7 @@ async function finishRecording(recorder: AudioRecorder): Promise<Uint8Array> {
     return file?.exists ? await file.bytes() : new Uint8Array();
   } finally {
     recorder.release();
-    if (file) deleteFile(file);
+    if (file) deleteIfExists(file);
     await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
   }
 }
@@ -75,7 +71,7 @@ async function startRecording(): Promise<Recording> {
 
 async function playAudio(audio: Uint8Array, onEnd: () => void): Promise<() => void> {
   await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
-  const file = new File(Paths.cache, `playback-${randomUUID()}.m4a`);
+  const file = new File(createTemporaryDirectory(), 'dictation.m4a');
   try {
     file.write(audio);
     const player = createAudioPlayer({ uri: file.uri });
@@ -86,7 +82,7 @@ async function playAudio(audio: Uint8Array, onEnd: () => void): Promise<() => vo
       player.pause();
       player.remove();
       player.release();
-      deleteFile(file);
+      deleteIfExists(file);
     };
     player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
       if (!didJustFinish) return;
@@ -96,7 +92,7 @@ async function playAudio(audio: Uint8Array, onEnd: () => void): Promise<() => vo
     player.play();
     return stop;
   } catch (error) {
-    deleteFile(file);
+    deleteIfExists(file);
     throw error;
   }
 }
