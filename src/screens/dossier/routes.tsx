@@ -1,10 +1,34 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+
+import type { CallFormParams } from '../../hooks/dossier/useCallForm';
+import { Stack } from '../navigation/stack';
+import { CallLogScreen } from './CallLogScreen';
+import { DraftGate } from './DraftGate';
+import { DraftStepScreen } from './DraftStepScreen';
+import { ForensicObstacleScreen } from './ForensicObstacleScreen';
+import type { StepProps } from './StepLayout';
 
 export type DossierRoutes = {
-  Preparation: { dossierId: string };
-  Summary: { dossierId: string };
+  DraftStep: StepProps;
+  CallLog: CallFormParams;
+  ForensicObstacle: { dossierId: string };
 };
 
+interface GateLayoutProps {
+  route: { params: { dossierId: string } };
+  children: ReactNode;
+}
+
+function renderGate({ route, children }: GateLayoutProps): ReactElement {
+  return <DraftGate dossierId={route.params.dossierId}>{children}</DraftGate>;
+}
+
 export function renderDossierScreens(): ReactNode {
-  return null;
+  return (
+    <>
+      <Stack.Screen name="DraftStep" component={DraftStepScreen} layout={renderGate} />
+      <Stack.Screen name="CallLog" component={CallLogScreen} layout={renderGate} />
+      <Stack.Screen name="ForensicObstacle" component={ForensicObstacleScreen} layout={renderGate} />
+    </>
+  );
 }

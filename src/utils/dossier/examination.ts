@@ -47,11 +47,8 @@ export function setDeathTimePrecision(
   return { ...dossier, deathTimePrecision, deathTime };
 }
 
-/** A time of death is always qualified as actual or estimated. */
-export function canEnterDeathTime({ deathTimePrecision }: DossierData): boolean {
-  return deathTimePrecision === 'actual' || deathTimePrecision === 'estimated';
-}
-
-export function setDeathTime(dossier: DraftDossier, deathTime: string | null): DraftDossier {
-  return canEnterDeathTime(dossier) ? { ...dossier, deathTime } : dossier;
+/** Stores a time of death only when it is qualified as actual or estimated. */
+export function setDeathTime(dossier: DraftDossier, deathTime: string): DraftDossier {
+  const isQualified = dossier.deathTimePrecision === 'actual' || dossier.deathTimePrecision === 'estimated';
+  return isQualified ? { ...dossier, deathTime } : dossier;
 }

@@ -2,7 +2,7 @@ import type { Deceased, DossierData } from '../seal/v1/dossier';
 import { hasText } from '../seal/v1/requirements';
 import type { DraftDossier } from './schema';
 
-type HomeAddress = Pick<Deceased, 'homeAddress' | 'homeCity'>;
+export type HomeAddress = Pick<Deceased, 'homeAddress' | 'homeCity'>;
 
 export function updateDeceased(dossier: DraftDossier, changes: Partial<Deceased>): DraftDossier {
   return { ...dossier, deceased: { ...dossier.deceased, ...changes } };

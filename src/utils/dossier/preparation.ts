@@ -5,7 +5,7 @@ import { pruneHandovers } from './handover';
 import { updateDeceased } from './identity';
 import type { DraftDossier } from './schema';
 
-type PlaceOfDeath = Pick<DossierData, 'locationType' | 'address' | 'deathCity'>;
+export type PlaceOfDeath = Pick<DossierData, 'locationType' | 'address' | 'deathCity'>;
 
 export function confirmCallTime(dossier: DraftDossier, now: string): DraftDossier {
   if (dossier.callTimeConfirmed) return dossier;

@@ -52,9 +52,16 @@ export function advancePhase(dossier: DraftDossier, phase: Phase): DraftDossier 
   return isPhaseAfter(phase, dossier.phase) ? { ...dossier, phase } : dossier;
 }
 
-/** Lists the applicable steps up to `phase`: the navigation history of that step. */
-export function listStepsUpTo(dossier: DossierData, phase: Phase): Phase[] {
-  return listSteps(dossier).filter((step) => !isPhaseAfter(step, phase));
+/** Lists the navigation history of `phase`: the steps already reached before it, then `phase` if it applies. */
+export function listStepsUpTo(dossier: DraftDossier, phase: Phase): Phase[] {
+  return listSteps(dossier).filter(
+    (step) => step === phase || (isPhaseAfter(phase, step) && !isPhaseAfter(step, dossier.phase)),
+  );
+}
+
+/** Returns the last step that applies before the summary: without a decision, the open checkpoint. */
+export function getLastOpenStep(dossier: DossierData): Phase {
+  return listSteps(dossier).at(-2) ?? 'preparation';
 }
 
 /** A forensic obstacle can be recorded at the decision and at every later step. */
@@ -64,4 +71,19 @@ export function canRecordObstacle(dossier: DraftDossier): boolean {
     isPhaseAfter(dossier.phase, 'onsite') &&
     listSteps(dossier).includes('decision')
   );
+}
+
+/** The three legal phases, each with its steps. */
+const STEP_GROUPS: Phase[][] = [
+  ['preparation'],
+  ['arrival', 'respect', 'onsite', 'decision'],
+  ['identity', 'handover', 'declaration', 'summary'],
+];
+
+/** Returns the progress of each legal phase, from 0 to 1. The current step counts as half done. */
+export function listPhaseProgress(phase: Phase): number[] {
+  return STEP_GROUPS.map((steps) => {
+    const completedCount = steps.filter((step) => isPhaseAfter(phase, step)).length;
+    return (completedCount + (steps.includes(phase) ? 0.5 : 0)) / steps.length;
+  });
 }

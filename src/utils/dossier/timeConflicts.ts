@@ -3,19 +3,16 @@ import { hasActiveDeclaration } from './withdrawal';
 
 export type TimeField = 'callTime' | 'deathTime' | 'examinedAt' | 'decisionAt' | 'certDeclAt' | 'calledAt';
 
-export interface TimeEntry {
-  field: TimeField | 'now';
-  timestamp: string;
-}
+type LaterField = Exclude<TimeField, 'callTime' | 'deathTime'> | 'now';
 
 /** `first` should not come after `second`, and does. */
 export interface TimeConflict {
-  first: TimeEntry & { field: TimeField };
-  second: TimeEntry;
+  first: { field: TimeField; timestamp: string };
+  second: { field: LaterField; timestamp: string };
 }
 
 /** A death can follow the call, and calls can precede or follow the decision, so neither is ordered. */
-const ORDERED_FIELD_PAIRS: [first: TimeField, second: TimeField | 'now'][] = [
+const ORDERED_FIELD_PAIRS: [first: TimeField, second: LaterField][] = [
   ['callTime', 'examinedAt'],
   ['callTime', 'decisionAt'],
   ['callTime', 'calledAt'],
