@@ -34,8 +34,7 @@ export const sync: typeof frenchStrings = {
     },
     sessionExpired: {
       title: 'Your session has expired',
-      message:
-        'Sign out from the Profile tab, then sign in again. Your dossiers stay on this phone and will then be sent.',
+      message: 'Sign in again. Your dossiers stay on this phone and will then be sent.',
     },
   },
   refusedSection: 'Refused uploads',

@@ -35,8 +35,7 @@ export const sync = {
     },
     sessionExpired: {
       title: 'Votre session a expiré',
-      message:
-        'Déconnectez-vous depuis l’onglet Profil, puis reconnectez-vous. Vos dossiers restent sur ce téléphone et seront envoyés ensuite.',
+      message: 'Reconnectez-vous. Vos dossiers restent sur ce téléphone et seront envoyés ensuite.',
     },
   },
   refusedSection: 'Envois refusés',

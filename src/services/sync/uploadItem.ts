@@ -58,16 +58,18 @@ export async function uploadItem(
   // No record has the id of an event, so its revision never changes.
   const recordKey = getRecordKey(item.kind === 'profile' ? PROFILE : DOSSIER, item.id);
   const sentRevision = repository.getRevision(recordKey);
+  const isOutdated = (): boolean => repository.getRevision(recordKey) !== sentRevision;
   let refusal: UploadRefusal | null = null;
   try {
     // The server must not learn of a change that a restart would undo.
     if (repository.isStaged(recordKey)) await repository.flush();
+    if (isOutdated()) return 'outdated';
     await sendItem(repository, sender, item);
   } catch (error) {
     refusal = getRefusal(error);
     if (refusal === null) return 'failed';
   }
-  if (repository.getRevision(recordKey) !== sentRevision) return 'outdated';
+  if (isOutdated()) return 'outdated';
   repository.stage({
     updateState: (state) => ({
       ...state,
