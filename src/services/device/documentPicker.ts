@@ -2,24 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File, FileMode } from 'expo-file-system';
 import { Platform } from 'react-native';
 
-import { createTemporaryDirectory, deleteIfExists } from './filePaths';
+import { copyToTemporaryDirectory, deleteIfExists } from './filePaths';
 import type { DocumentPicker, FileReader } from './types';
 
 /** Mail and cloud apps label a ZIP file with any of these. */
 const ZIP_MIME_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
-
-/** A document provider's stream may not be seekable, so the reader works on a local copy. */
-async function copyToCache(uri: string): Promise<File> {
-  const directory = createTemporaryDirectory();
-  const copy = new File(directory, 'import.zip');
-  try {
-    await new File(uri).copy(copy);
-    return copy;
-  } catch (error) {
-    deleteIfExists(directory);
-    throw error;
-  }
-}
 
 function openTemporaryFile(file: File): FileReader {
   const handle = file.open(FileMode.ReadOnly);
@@ -43,6 +30,10 @@ export const documentPicker: DocumentPicker = {
     const { assets } = await getDocumentAsync({ type: ZIP_MIME_TYPES, copyToCacheDirectory });
     const uri = assets?.[0]?.uri;
     if (uri === undefined) return null;
-    return openTemporaryFile(copyToCacheDirectory ? new File(uri) : await copyToCache(uri));
+    const file = new File(uri);
+    // A document provider's stream may not be seekable, so the reader always works on a local copy.
+    return openTemporaryFile(
+      copyToCacheDirectory ? file : await copyToTemporaryDirectory(file, 'import.zip'),
+    );
   },
 };

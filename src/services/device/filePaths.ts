@@ -25,3 +25,14 @@ export function createTemporaryDirectory(): Directory {
 export function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
+
+export async function copyToTemporaryDirectory(file: File, fileName: string): Promise<File> {
+  const copy = new File(createTemporaryDirectory(), fileName);
+  try {
+    await file.copy(copy);
+    return copy;
+  } catch (error) {
+    deleteIfExists(copy);
+    throw error;
+  }
+}

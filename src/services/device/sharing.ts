@@ -1,29 +1,29 @@
+import type { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform, Share } from 'react-native';
 
-import { createTemporaryDirectory, deleteIfExists, resolveFile } from './filePaths';
+import { copyToTemporaryDirectory, deleteIfExists, resolveFile } from './filePaths';
 import type { SharingService } from './types';
+
+export const ANDROID_COPY_LIFETIME_MS = 10 * 60 * 1000;
 
 /**
  * Android resolves `shareAsync` when the chooser returns, while a mail or cloud app may still be
- * reading the file. iOS resolves once the activity has finished with it.
+ * reading the file. That app therefore gets a copy, which outlives the caller's file.
  */
-export const ANDROID_DELETION_DELAY_MS = 10 * 60 * 1000;
+async function shareTemporaryCopy(file: File, mimeType: string): Promise<void> {
+  const copy = await copyToTemporaryDirectory(file, file.name);
+  try {
+    await shareAsync(copy.uri, { mimeType });
+  } finally {
+    setTimeout(() => deleteIfExists(copy), ANDROID_COPY_LIFETIME_MS);
+  }
+}
 
 export const sharingService: SharingService = {
   async shareFile(location, mimeType) {
-    // A directory for each share keeps the file name, and isolates two shares of the same name.
-    const directory = createTemporaryDirectory();
     const file = resolveFile(location);
-    try {
-      await file.move(directory);
-      await shareAsync(file.uri, { mimeType });
-    } catch (error) {
-      deleteIfExists(directory);
-      throw error;
-    }
-    if (Platform.OS === 'android') setTimeout(() => deleteIfExists(directory), ANDROID_DELETION_DELAY_MS);
-    else deleteIfExists(directory);
+    await (Platform.OS === 'android' ? shareTemporaryCopy(file, mimeType) : shareAsync(file.uri));
   },
   async shareText(text) {
     await Share.share({ message: text });

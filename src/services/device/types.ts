@@ -79,7 +79,7 @@ export interface Printer {
 }
 
 export interface SharingService {
-  /** Takes over the cache file at `location`, and deletes it once the receiving app has read it. */
+  /** The caller may delete the file as soon as this resolves. It cannot tell whether the user cancelled. */
   shareFile(location: FileLocation, mimeType: 'application/pdf' | 'application/zip'): Promise<void>;
   shareText(text: string): Promise<void>;
 }
