@@ -8,11 +8,17 @@ interface DiscardGuardProps {
   hasChanges: boolean;
   /** Leaves the screen without a question. */
   isSaved?: boolean;
+  /** The strings of the question. */
+  keyPrefix?: 'account.discard' | 'exportImport.export.discard';
 }
 
 /** Asks before a form with unsaved input is left by any means: arrow, swipe or Android's back button. */
-export function DiscardGuard({ hasChanges, isSaved = false }: DiscardGuardProps): ReactNode {
-  const { t } = useTranslation();
+export function DiscardGuard({
+  hasChanges,
+  isSaved = false,
+  keyPrefix = 'account.discard',
+}: DiscardGuardProps): ReactNode {
+  const { t } = useTranslation(undefined, { keyPrefix });
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   usePreventRemove(hasChanges && !isSaved, ({ data }) => setBlockedAction(data.action));
@@ -24,10 +30,10 @@ export function DiscardGuard({ hasChanges, isSaved = false }: DiscardGuardProps)
   return (
     <ConfirmSheet
       isDestructive
-      title={t('account.discard.title')}
-      message={t('account.discard.message')}
-      confirmLabel={t('account.discard.confirm')}
-      cancelLabel={t('account.discard.cancel')}
+      title={t('title')}
+      message={t('message')}
+      confirmLabel={t('confirm')}
+      cancelLabel={t('cancel')}
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);

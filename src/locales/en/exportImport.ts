@@ -1,3 +1,147 @@
 import type { exportImport as frenchStrings } from '../fr/exportImport';
 
-export const exportImport: typeof frenchStrings = {};
+export const exportImport: typeof frenchStrings = {
+  section: 'Your data',
+  passphrase: 'Passphrase',
+  sealedDossiers: 'Sealed dossiers',
+  drafts: 'Drafts',
+  done: 'Done',
+  pleaseWait: 'One moment…',
+  progressCount: '{{completedCount}} of {{totalCount}}',
+  export: {
+    title: 'Export your dossiers',
+    subtitle:
+      'One encrypted file with your profile, your dossiers and their attestations. No network is needed.',
+    confirmation: 'Confirm the passphrase',
+    passphraseHint: 'At least {{minLength}} characters, such as four unrelated words.',
+    passphraseTooShort: 'The passphrase needs at least {{minLength}} characters.',
+    passphraseMismatch: 'The two passphrases differ.',
+    unrecoverableTitle: 'The passphrase cannot be recovered',
+    unrecoverableMessage: 'Write it down somewhere safe. Without it, nobody can open the file.',
+    identifiersTitle: 'Identifiers are not exported',
+    identifiersMessage: 'Social security and ID document numbers stay on this phone, and are lost with it.',
+    incompleteTitle: 'The restore is not complete',
+    incompleteMessage:
+      'Some dossiers may still be on the server only. They would be missing from this export.',
+    loadFailedTitle: 'The archives cannot be read right now',
+    loadFailedMessage: 'The export would be incomplete. Your dossiers are unchanged: try again.',
+    reload: 'Read the archives again',
+    start: 'Create the export',
+    startAnyway: 'Export anyway',
+    runningTitle: 'Exporting',
+    runningHint: 'Keep the app open until it finishes.',
+    derivingKey: 'Preparing the encryption',
+    encrypting: 'Encrypting the dossiers',
+    failures: {
+      write_failed: {
+        title: 'The export could not be created',
+        message: 'Your dossiers are intact. Free some space on the phone, then try again.',
+      },
+      too_large: {
+        title: 'The export is over the size limit',
+        message:
+          'An export is limited to 2 GB and 60,000 files. Your dossiers are intact: contact your administrator.',
+      },
+    },
+    readyTitle: 'Export ready',
+    attestations: 'Attestations',
+    saveTitle: 'It still has to be saved',
+    saveMessage:
+      'Put the file somewhere other than this phone. It is erased from here when you leave this screen.',
+    checkTitle: 'Check that the file arrived',
+    checkMessage: 'Keep it apart from its passphrase.',
+    partialTitle: 'This export is incomplete',
+    unreadable_one: '{{count}} dossier that this phone cannot read is left out.',
+    unreadable_other: '{{count}} dossiers that this phone cannot read are left out.',
+    missingAttestation_one: '{{count}} attestation could not be produced. Its dossier is included.',
+    missingAttestation_other: '{{count}} attestations could not be produced. Their dossiers are included.',
+    share: 'Save or send',
+    shareAgain: 'Send again',
+    shareFailedTitle: 'Sharing did not open',
+    shareFailedMessage: 'The file is still ready. Check the phone’s free space, then try again.',
+    discard: {
+      title: 'Leave without saving?',
+      message: 'This export will be erased. Your dossiers stay in the app.',
+      confirm: 'Leave',
+      cancel: 'Stay',
+    },
+  },
+  import: {
+    title: 'Import an export',
+    subtitle: 'Get back the dossiers of an export made with this same account.',
+    verifiedTitle: 'Each seal is verified',
+    verifiedMessage: 'A dossier that changed after sealing is left out.',
+    additiveTitle: 'Nothing is overwritten',
+    additiveMessage: 'Only the dossiers that this phone lacks are added.',
+    pick: 'Choose the file',
+    pickAnother: 'Choose another file',
+    recognizedTitle: 'Égard export recognised',
+    recognizedMessage: 'Enter the passphrase chosen when it was created.',
+    passphraseMissing: 'Enter this export’s passphrase.',
+    passphraseWrong:
+      'This passphrase does not open the export. Check capitals, accents and spaces. If it is right, the file is damaged.',
+    start: 'Import',
+    runningTitle: 'Importing',
+    runningHint: 'An interrupted import can be run again without creating duplicates.',
+    derivingKey: 'Opening the export',
+    checking: 'Checking the files',
+    adding: 'Adding the dossiers',
+    failures: {
+      not_an_export: {
+        title: 'This file is not an Égard export',
+        message: 'Choose the original ZIP file, whose name starts with “egard-export”.',
+      },
+      truncated: {
+        title: 'This file is incomplete',
+        message: 'Its copy or download was interrupted. Nothing was imported: fetch it again.',
+      },
+      damaged: {
+        title: 'This export is damaged',
+        message: 'Part of the file was truncated or altered. Nothing was imported: try another copy.',
+      },
+      other_account: {
+        title: 'This export belongs to another account',
+        message: 'Nothing was imported. Sign in with the account that created it.',
+      },
+      newer_version: {
+        title: 'This export comes from a newer version',
+        message: 'Nothing was imported. Update Égard, then try again.',
+      },
+      file_too_large: {
+        title: 'This file is larger than 2 GB',
+        message: 'Égard makes no export that large. Check which file you chose.',
+      },
+      too_many_entries: {
+        title: 'This file holds more than 60,000 items',
+        message: 'Égard makes no export that large. Check which file you chose.',
+      },
+      entry_too_large: {
+        title: 'An item in this file is larger than 20 MB',
+        message: 'Égard makes no item that large. Check which file you chose.',
+      },
+      unsupported_scrypt: {
+        title: 'This encryption is not supported',
+        message:
+          'The file is outside Égard’s limits (scrypt: N up to 262,144, r = 8, p = 1). Choose an export made by the app.',
+      },
+      read_failed: {
+        title: 'The file could not be read',
+        message: 'Check that it is downloaded and that the phone has free space, then try again.',
+      },
+      save_failed: {
+        title: 'The import was interrupted',
+        message: 'The dossiers already added are kept. Free some space on the phone, then import again.',
+      },
+    },
+    doneTitle: 'Import complete',
+    nothingAddedTitle: 'Nothing to add',
+    addedSeals: 'Sealed dossiers added',
+    addedDrafts: 'Drafts added',
+    skipped: 'Already here, or deleted since',
+    publication: 'A seal that was never published will be as soon as the network allows.',
+    alteredTitle_one: '{{count}} dossier left out',
+    alteredTitle_other: '{{count}} dossiers left out',
+    alteredMessage_one: 'Its content no longer matches its seal. It stays in the export file.',
+    alteredMessage_other: 'Their content no longer matches their seals. They stay in the export file.',
+  },
+};

@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import type { ExportResult } from '../../context/export/exportAccount';
+import { useServices } from '../../context/ServicesContext';
+import { useAccountActions } from '../useAccount';
+
+export interface ExportSharing {
+  status: 'idle' | 'sharing' | 'failed';
+  /** True once the share sheet has closed. Neither platform tells whether the file was saved. */
+  wasOffered: boolean;
+  shareExport(): Promise<void>;
+}
+
+export function useExportSharing({ location, sealedDossierIds }: ExportResult): ExportSharing {
+  const { sharing } = useServices();
+  const { recordAuditEvent } = useAccountActions();
+  const [status, setStatus] = useState<ExportSharing['status']>('idle');
+  const [wasOffered, setWasOffered] = useState(false);
+
+  async function shareExport(): Promise<void> {
+    setStatus('sharing');
+    try {
+      await sharing.shareFile(location, 'application/zip');
+    } catch {
+      return setStatus('failed');
+    }
+    if (!wasOffered) sealedDossierIds.forEach((dossierId) => recordAuditEvent(dossierId, 'exported'));
+    setWasOffered(true);
+    setStatus('idle');
+  }
+
+  return { status, wasOffered, shareExport };
+}
