@@ -16,15 +16,23 @@ import { ParsedField } from './ParsedField';
 interface DateTimeEditorProps {
   value: string | null;
   onChange(timestamp: string): void;
+  onClear?(): void;
   onClose(): void;
 }
 
-export function DateTimeEditor({ value, onChange, onClose }: DateTimeEditorProps): ReactNode {
+export function DateTimeEditor({ value, onChange, onClear, onClose }: DateTimeEditorProps): ReactNode {
   const { t } = useTranslation();
   const [initialTimestamp] = useState(value);
-  const editor = useDateTimeEditor(initialTimestamp, onChange);
+  const editor = useDateTimeEditor(initialTimestamp, storeTimestamp);
   const timeInputRef = useRef<TextInput>(null);
   useKeyboardClearance(true);
+
+  function storeTimestamp(timestamp: string | null): void {
+    const newValue = timestamp ?? (onClear ? null : initialTimestamp);
+    if (newValue === value) return;
+    if (newValue === null) onClear?.();
+    else onChange(newValue);
+  }
 
   function submit(): void {
     if (editor.timestamp === null) return;
@@ -33,7 +41,7 @@ export function DateTimeEditor({ value, onChange, onClose }: DateTimeEditorProps
   }
 
   function cancel(): void {
-    if (initialTimestamp !== null && initialTimestamp !== value) onChange(initialTimestamp);
+    storeTimestamp(initialTimestamp);
     onClose();
   }
 

@@ -17,6 +17,8 @@ interface DateTimeFieldProps {
   value: string | null;
   /** Receives only valid past timestamps, after each edit. */
   onChange(timestamp: string): void;
+  /** Called when the entry becomes invalid. Without it, the time from before the edit is restored. */
+  onClear?(): void;
   /** Marks the label and offers `onConfirm`. */
   isPrefilled?: boolean;
   onConfirm?(): void;
@@ -27,6 +29,7 @@ export function DateTimeField({
   label,
   value,
   onChange,
+  onClear,
   isPrefilled = false,
   onConfirm,
 }: DateTimeFieldProps): ReactNode {
@@ -68,7 +71,14 @@ export function DateTimeField({
           </View>
         )}
       </View>
-      {isEditing && <DateTimeEditor value={value} onChange={onChange} onClose={() => setIsEditing(false)} />}
+      {isEditing && (
+        <DateTimeEditor
+          value={value}
+          onChange={onChange}
+          onClear={onClear}
+          onClose={() => setIsEditing(false)}
+        />
+      )}
     </Card>
   );
 }

@@ -32,10 +32,10 @@ function selectTimestamp(
   return index === null ? null : (result.value[index] ?? null);
 }
 
-/** Calls `onChange` after each edit that gives a valid timestamp, so that leaving the screen loses nothing. */
+/** Calls `onChange` after each edit, with null for an invalid entry, so that leaving the screen loses nothing. */
 export function useDateTimeEditor(
   initialTimestamp: string | null,
-  onChange: (timestamp: string) => void,
+  onChange: (timestamp: string | null) => void,
 ): DateTimeEditor {
   const { clock } = useServices();
   const currentTimestamp = clock.getTimestamp();
@@ -57,8 +57,7 @@ export function useDateTimeEditor(
   function updateEntry(change: Partial<DateTimeEntry>): void {
     const newEntry = { ...entry, occurrenceIndex: null, ...change };
     setEntry(newEntry);
-    const timestamp = selectTimestamp(resolveEntry(newEntry), newEntry.occurrenceIndex);
-    if (timestamp !== null) onChange(timestamp);
+    onChange(selectTimestamp(resolveEntry(newEntry), newEntry.occurrenceIndex));
   }
 
   const result = resolveEntry(entry);
