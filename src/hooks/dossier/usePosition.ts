@@ -8,12 +8,11 @@ import { useReadDossier, useUpdateDossier } from './useDraft';
 interface PositionRequest {
   requestStatus: 'idle' | 'searching' | 'denied';
   requestPosition(): Promise<void>;
-  openSettings(): Promise<void>;
 }
 
 /** Requests the position when the screen is first shown. A fix is saved even after the nurse moves on. */
 export function usePosition(dossierId: string): PositionRequest {
-  const { location, linking } = useServices();
+  const { location } = useServices();
   const readDossier = useReadDossier(dossierId);
   const updateDossier = useUpdateDossier(dossierId);
   const [requestStatus, setRequestStatus] = useState<PositionRequest['requestStatus']>('idle');
@@ -33,5 +32,5 @@ export function usePosition(dossierId: string): PositionRequest {
     }, [readDossier, requestPosition]),
   );
 
-  return { requestStatus, requestPosition, openSettings: () => linking.openSettings() };
+  return { requestStatus, requestPosition };
 }

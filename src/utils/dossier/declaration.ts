@@ -12,7 +12,7 @@ export function getDeclarationMode(dossier: DossierData): DeclarationMode | null
 /** Declares that the official certificate was issued. Changing only the mode keeps the time. */
 export function declareCertificate(dossier: DraftDossier, mode: DeclarationMode, now: string): DraftDossier {
   if (dossier.outcome !== 'certified' || getDeclarationMode(dossier) === mode) return dossier;
-  const certDeclAt = hasActiveDeclaration(dossier) ? dossier.certDeclAt : now;
+  const certDeclAt = hasActiveDeclaration(dossier) ? (dossier.certDeclAt ?? now) : now;
   return appendEvent(
     { ...dossier, certDeclMode: mode, certDeclAt, declarationWithdrawnAt: null },
     'certificate_declared',

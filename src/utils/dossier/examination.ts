@@ -48,7 +48,7 @@ export function setDeathTimePrecision(
 }
 
 /** Stores a time of death only when it is qualified as actual or estimated. */
-export function setDeathTime(dossier: DraftDossier, deathTime: string): DraftDossier {
+export function setDeathTime(dossier: DraftDossier, deathTime: string | null): DraftDossier {
   const isQualified = dossier.deathTimePrecision === 'actual' || dossier.deathTimePrecision === 'estimated';
   return isQualified ? { ...dossier, deathTime } : dossier;
 }

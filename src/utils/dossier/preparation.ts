@@ -9,12 +9,21 @@ export type PlaceOfDeath = Pick<DossierData, 'locationType' | 'address' | 'death
 
 export function confirmCallTime(dossier: DraftDossier, now: string): DraftDossier {
   if (dossier.callTimeConfirmed) return dossier;
-  return appendEvent({ ...dossier, callTimeConfirmed: true }, 'call_time_confirmed', now);
+  const confirmedDossier = { ...dossier, callTimeConfirmed: true };
+  // Typing a time clears and confirms it several times in a row, which is one event.
+  const isRepeated = dossier.events.at(-1)?.eventType === 'call_time_confirmed';
+  return isRepeated ? confirmedDossier : appendEvent(confirmedDossier, 'call_time_confirmed', now);
 }
 
-/** Replaces the call time. A time that the nurse entered herself is confirmed. */
-export function setCallTime(dossier: DraftDossier, callTime: string, now: string): DraftDossier {
-  return confirmCallTime({ ...dossier, callTime }, now);
+/**
+ * Replaces the call time. A time that the nurse typed is confirmed. Null (invalid text) and the
+ * prefill (a cancelled edit) are not, so they block sealing until she confirms them.
+ */
+export function setCallTime(dossier: DraftDossier, callTime: string | null, now: string): DraftDossier {
+  const isTyped = callTime !== null && callTime !== dossier.createdAt;
+  return isTyped
+    ? confirmCallTime({ ...dossier, callTime }, now)
+    : { ...dossier, callTime, callTimeConfirmed: false };
 }
 
 /** True unless the nurse entered a home address that differs from the prefill. */

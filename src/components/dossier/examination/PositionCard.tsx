@@ -5,6 +5,7 @@ import { Card } from '../../../../components/Card';
 import { FieldMessage } from '../../../../components/FieldMessage';
 import { Notice } from '../../../../components/Notice';
 import { ValueRow } from '../../../../components/ValueRow';
+import { useOpenSettings } from '../../../hooks/capture/useOpenSettings';
 import { useDraft } from '../../../hooks/dossier/useDraft';
 import { usePosition } from '../../../hooks/dossier/usePosition';
 import { canRecordPosition } from '../../../utils/dossier/position';
@@ -14,7 +15,8 @@ export function PositionCard({ dossierId }: { dossierId: string }): ReactNode {
   const { t } = useTranslation();
   const description = useDraft(dossierId, ({ dossier }) => describePosition(t, dossier));
   const canRecord = useDraft(dossierId, ({ dossier }) => canRecordPosition(dossier));
-  const { requestStatus, requestPosition, openSettings } = usePosition(dossierId);
+  const { requestStatus, requestPosition } = usePosition(dossierId);
+  const openSettings = useOpenSettings();
   const isSearching = requestStatus === 'searching';
   const canRetry = canRecord && !isSearching;
   return (

@@ -16,6 +16,7 @@ export function ExaminationTimeField({ dossierId }: { dossierId: string }): Reac
       label={t('dossier.examination.examinedAt')}
       value={examinedAt}
       onChange={(timestamp) => updateDossier((dossier) => ({ ...dossier, examinedAt: timestamp }))}
+      onClear={() => updateDossier((dossier) => ({ ...dossier, examinedAt: null }))}
     />
   );
 }
@@ -38,6 +39,7 @@ export function DeathTimeSection({ dossierId }: { dossierId: string }): ReactNod
           label={t(`dossier.examination.deathTimeByPrecision.${precision}`)}
           value={deathTime}
           onChange={(timestamp) => updateDossier((dossier) => setDeathTime(dossier, timestamp))}
+          onClear={() => updateDossier((dossier) => setDeathTime(dossier, null))}
         />
       )}
     </ChoiceSection>

@@ -17,6 +17,7 @@ export function CallTimeField({ dossierId }: { dossierId: string }): ReactNode {
       isPrefilled={!isConfirmed}
       onConfirm={() => updateDossier(confirmCallTime)}
       onChange={(timestamp) => updateDossier((dossier, now) => setCallTime(dossier, timestamp, now))}
+      onClear={() => updateDossier((dossier, now) => setCallTime(dossier, null, now))}
     />
   );
 }

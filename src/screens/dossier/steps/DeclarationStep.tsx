@@ -60,6 +60,7 @@ export function DeclarationStep(step: StepProps): ReactNode {
             label={t('dossier.declaration.declaredAt')}
             value={certDeclAt}
             onChange={(timestamp) => updateDossier((dossier) => ({ ...dossier, certDeclAt: timestamp }))}
+            onClear={() => updateDossier((dossier) => ({ ...dossier, certDeclAt: null }))}
           />
           <Button
             variant="text"

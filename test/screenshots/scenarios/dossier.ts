@@ -1,0 +1,178 @@
+import { randomUUID } from 'node:crypto';
+
+import { adminFirestore } from '../../../dev/emulators/admin';
+import {
+  buildCallLog,
+  buildCertifiedDraft,
+  buildDeceased,
+  buildDraftRecord,
+  buildExaminedDraft,
+} from '../../builders/dossiers';
+import { getButton, waitForHeading } from '../../e2e/pages/accountPage';
+import * as dossierPage from '../../e2e/pages/dossierPage';
+import { openApp } from '../../e2e/support/openApp';
+import { createAccount } from '../../support/accounts';
+import type { Camera } from '../camera';
+
+const { continueToNextStep, getTextField, getVisibleText, openDraft, selectOption } = dossierPage;
+
+export async function captureCertification({ captureScreen }: Camera): Promise<void> {
+  const { page } = await openApp();
+  await dossierPage.createDossier(page);
+  await captureScreen(page, 'preparation-empty');
+  await dossierPage.fillPreparation(page);
+  await captureScreen(page, 'preparation-filled');
+  await dossierPage.arriveOnSite(page);
+  await dossierPage.answerCondition(page, 'nurse_authorised', 'Oui');
+  await dossierPage.answerCondition(page, 'deceased_adult', 'Oui');
+  await captureScreen(page, 'scope-check');
+  await dossierPage.passScopeCheck(page);
+  await captureScreen(page, 'respect');
+  await dossierPage.acknowledgeRespect(page);
+  await dossierPage.fillExamination(page);
+  await captureScreen(page, 'examination', { scrollTo: page.getByRole('heading', { name: 'L’examen' }) });
+  await captureScreen(page, 'examination-times', { scrollTo: getVisibleText(page, 'Datation') });
+  await continueToNextStep(page);
+  await dossierPage.selectOutcome(page, 'certified');
+  await captureScreen(page, 'decision');
+  await continueToNextStep(page);
+  await dossierPage.fillDeceased(page, 'Delorme');
+  await captureScreen(page, 'identity', { scrollTo: page.getByRole('heading', { name: 'Qui est' }) });
+  await captureScreen(page, 'identity-home', {
+    scrollTo: getVisibleText(page, 'Identifiants (facultatifs)'),
+  });
+  await continueToNextStep(page);
+  await dossierPage.fillHandovers(page);
+  await selectOption(page, 'prothèse à pile', 'Oui');
+  await captureScreen(page, 'handovers');
+  await continueToNextStep(page);
+  await dossierPage.declareCertificate(page);
+  await captureScreen(page, 'declaration');
+  await continueToNextStep(page);
+  await captureScreen(page, 'summary');
+  await captureScreen(page, 'summary-examination', { scrollTo: getVisibleText(page, /^Datation$/) });
+}
+
+export async function captureScopeRefusal({ captureScreen }: Camera): Promise<void> {
+  const { page } = await openApp({ nurse: { rpps: null } });
+  await dossierPage.createDossier(page);
+  await dossierPage.arriveOnSite(page);
+  await continueToNextStep(page);
+  await captureScreen(page, 'scope-check-incomplete');
+  await dossierPage.answerCondition(page, 'private_location', 'Non');
+  await captureScreen(page, 'refusal-summary');
+  await getButton(page, 'Appeler le 15').click();
+  await captureScreen(page, 'call-log-new');
+  await dossierPage.logCall(page, { isReached: true, note: 'Le SAMU envoie un médecin.' });
+  await captureScreen(page, 'refusal-summary-fields', { scrollTo: getVisibleText(page, 'Pour sceller') });
+}
+
+export async function captureDoctorCall({ captureScreen }: Camera): Promise<void> {
+  const callLogs = [buildCallLog({ reached: false, note: 'Messagerie.' })];
+  const { page } = await openApp({ drafts: [buildExaminedDraft({ callLogs })] });
+  await openDraft(page);
+  await continueToNextStep(page);
+  await captureScreen(page, 'decision-unanswered');
+  await dossierPage.selectOutcome(page, 'doctor_called');
+  await dossierPage.logCall(page, {
+    recipient: 'SAMU (15)',
+    isReached: true,
+    note: 'Un médecin se déplace.',
+  });
+  await captureScreen(page, 'decision-doctor');
+  await getButton(page, /^SAMU \(15\) · joint/).click();
+  await captureScreen(page, 'call-log');
+  await getButton(page, 'Supprimer cet appel').click();
+  await captureScreen(page, 'call-log-deletion');
+}
+
+export async function captureLateObstacle({ captureScreen }: Camera): Promise<void> {
+  const { page } = await openApp({ drafts: [buildCertifiedDraft()] });
+  await openDraft(page);
+  await getButton(page, 'Options du dossier').click();
+  await captureScreen(page, 'draft-menu');
+  await getButton(page, 'Signaler un obstacle médico-légal').click();
+  await getButton(page, 'Enregistrer le refus').click();
+  await captureScreen(page, 'obstacle');
+  await dossierPage.recordObstacle(page, 'Plaie du cuir chevelu, chute non expliquée.');
+  await captureScreen(page, 'obstacle-withdrawal');
+  await getButton(page, 'Changer de décision').click();
+  await captureScreen(page, 'refusal-summary-obstacle');
+  await dossierPage.selectMenuItem(page, 'Supprimer le brouillon');
+  await captureScreen(page, 'draft-deletion');
+}
+
+export async function captureSummaryProblems({ captureScreen }: Camera): Promise<void> {
+  const dossier = buildCertifiedDraft({
+    declarationWithdrawnAt: '2027-01-10T03:19:00+01:00',
+    deathTime: '2027-01-10T03:15:00+01:00',
+  });
+  const { page } = await openApp({ nurse: { rpps: null }, drafts: [dossier] });
+  await openDraft(page);
+  await captureScreen(page, 'summary-missing');
+  await dossierPage.requestSeal(page);
+  await captureScreen(page, 'summary-seal-blocked');
+  await page.getByRole('dialog').getByRole('button', { name: 'Déclaration du certificat' }).click();
+  await captureScreen(page, 'declaration-withdrawn');
+}
+
+export async function capturePendingDictation({ captureScreen }: Camera): Promise<void> {
+  const recordedAt = '2027-01-10T02:45:00+01:00';
+  const dictation = {
+    id: randomUUID(),
+    recordedAt,
+    durationMs: 8000,
+    failureCount: 4,
+    status: 'failed',
+  } as const;
+  const { page } = await openApp({
+    drafts: [{ ...buildDraftRecord(buildCertifiedDraft()), dictations: [dictation] }],
+  });
+  await openDraft(page);
+  await dossierPage.requestSeal(page);
+  await captureScreen(page, 'summary-dictation');
+}
+
+export async function captureIdentityErrors({ captureScreen }: Camera): Promise<void> {
+  const deceased = buildDeceased({ birthDate: '2014-03-04' });
+  const { page } = await openApp({ drafts: [buildCertifiedDraft({ phase: 'identity', deceased })] });
+  await openDraft(page);
+  await captureScreen(page, 'identity-minor', { scrollTo: getButton(page, 'Revoir les conditions') });
+  await getTextField(page, 'Numéro de sécurité sociale').fill('2 34 03 15 014 001 00');
+  await getTextField(page, 'Type de pièce d’identité').fill('Passeport');
+  await captureScreen(page, 'identity-identifiers', { scrollTo: getTextField(page, 'Numéro de la pièce') });
+}
+
+export async function capturePositionStates({ captureScreen }: Camera): Promise<void> {
+  const dossier = buildExaminedDraft({
+    phase: 'onsite',
+    gpsStatus: 'not_requested',
+    gpsLat: null,
+    gpsLng: null,
+  });
+  const app = await openApp({ drafts: [dossier], device: { locationStatus: 'denied' } });
+  const { page } = app;
+  await openDraft(page);
+  await captureScreen(page, 'position-denied', { scrollTo: getButton(page, 'Ouvrir les réglages') });
+  await app.setDevice({ locationStatus: 'unavailable' });
+  await getButton(page, 'Réessayer, Position').click();
+  await captureScreen(page, 'position-unavailable', { scrollTo: getVisibleText(page, /^Facultative/) });
+  await app.setDevice({ locationStatus: 'searching' });
+  await getButton(page, 'Réessayer, Position').click();
+  await captureScreen(page, 'position-searching', { scrollTo: getVisibleText(page, 'Recherche en cours') });
+}
+
+export async function captureReadOnlyDraft({ captureScreen }: Camera): Promise<void> {
+  const account = await createAccount();
+  const dossier = buildCertifiedDraft({ id: randomUUID(), authUid: account.authUid });
+  await adminFirestore.doc(`dossiers/${dossier.id}`).set(dossier);
+  const app = await openApp({ account });
+  await openDraft(app.page);
+  await waitForHeading(app.page, 'Brouillon');
+  await captureScreen(app.page, 'draft-other-device');
+  await adminFirestore.doc(`roles/${account.authUid}`).delete();
+  await app.reload();
+  await openDraft(app.page);
+  await getVisibleText(app.page, 'Ce brouillon est conservé').waitFor();
+  await captureScreen(app.page, 'draft-role-revoked');
+}
