@@ -40,9 +40,13 @@ export function useAttestation({ dossierId, seal, content }: VerifiedDossier): A
       const pdf = await loadPdf();
       if (pdf === null) throw new Error(`Cannot share dossier ${dossierId}: a refusal has no attestation`);
       const location = getSharedFileLocation(seal.fingerprint);
-      await services.files.writeFile(location, pdf);
-      await services.sharing.shareFile(location, 'application/pdf');
-      actions.recordAuditEvent(dossierId, 'pdf_shared');
+      try {
+        await services.files.writeFile(location, pdf);
+        await services.sharing.shareFile(location, 'application/pdf');
+        actions.recordAuditEvent(dossierId, 'pdf_shared');
+      } finally {
+        await services.files.deleteFile(location);
+      }
     }
 
     return {

@@ -1,9 +1,8 @@
 import { useRef } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { generateHmacKey, generateUuid } from '../../services/identifiers';
+import { useIdentifiers } from '../../context/useIdentifiers';
 import { createCorrectionDraft, findOpenCorrection } from '../../utils/archive/correction';
-import { createDeviceSecret } from '../../utils/dossier/createDraft';
 import type { DraftDossier } from '../../utils/dossier/schema';
 import { useAccountActions, useAccountState } from '../useAccount';
 import type { VerifiedDossier } from './useSealedDossier';
@@ -15,7 +14,8 @@ export interface Correction {
 }
 
 export function useCorrection({ seal, content, deviceSecret }: VerifiedDossier): Correction {
-  const { clock, random } = useServices();
+  const { clock } = useServices();
+  const { generateId, createDraftRecord } = useIdentifiers();
   const { addDraft } = useAccountActions();
   const deviceId = useAccountState((state) => state.deviceId);
   const openCorrection = useAccountState((state) =>
@@ -26,14 +26,11 @@ export function useCorrection({ seal, content, deviceSecret }: VerifiedDossier):
 
   function createCorrection(): DraftDossier {
     if (createdDraft.current !== null) return createdDraft.current;
-    const id = generateUuid(random);
+    const id = generateId();
     const dossier = createCorrectionDraft(seal, content, { id, deviceId, createdAt: clock.getTimestamp() });
-    const hmacKey = generateHmacKey(random);
-    addDraft({
-      dossier,
-      deviceSecret: deviceSecret ? { ...deviceSecret, hmacKey } : createDeviceSecret(hmacKey),
-      dictations: [],
-    });
+    const record = createDraftRecord(dossier);
+    const { hmacKey } = record.deviceSecret;
+    addDraft(deviceSecret ? { ...record, deviceSecret: { ...deviceSecret, hmacKey } } : record);
     createdDraft.current = dossier;
     return dossier;
   }

@@ -40,7 +40,7 @@ export function ArchiveDetailScreen({ navigation, route }: RootScreenProps<'Arch
 
   function renderDossier(dossier: VerifiedDossier, reload: () => void): ReactNode {
     // Only the archive knows whether a correction has superseded this dossier.
-    if (item === undefined) {
+    if (archive.status !== 'ready' || item === undefined) {
       return (
         <Screen header={header}>
           <ArchivePlaceholder archive={archive} />

@@ -1,40 +1,32 @@
 import { normalizeSearchText } from '../format/normalizeText';
 import { findMonthNumber } from '../parse/dateParts';
 
-/** One reading of a typed query. An omitted date part matches any value. */
-export interface ArchiveQuery {
-  /** Normalised prefixes of a name or a commune. */
-  words: string[];
+/** An omitted part matches any value. */
+interface DateQuery {
   day?: number;
   month?: number;
   /** A prefix, so that results stay on screen while the year is being typed. */
   yearPrefix?: string;
 }
 
-const MONTH_COUNT = 12;
-const NUMBER = /^\d+$/;
-
-/** The archive starts after 2000, so `27` is 2027. `20` is the start of a year. */
-function expandYear(digits: string): string {
-  return digits.length === 2 && digits !== '20' ? `20${digits}` : digits;
+/** One reading of a typed query. */
+export interface ArchiveQuery extends DateQuery {
+  /** Normalised prefixes of a name or a commune. */
+  words: string[];
 }
 
-function splitWords(text: string): string[] {
+const MONTH_COUNT = 12;
+
+function isNumber(token: string): boolean {
+  return /^\d+$/.test(token);
+}
+
+function splitTokens(text: string): string[] {
   return normalizeSearchText(text)
     .replace(/\b0?1 ?er\b/, '1')
     .replace(/\b(\d\d)(\d\d)(\d{4})\b/, '$1 $2 $3')
     .split(' ')
-    .filter((word) => word !== '');
-}
-
-function readNumericDate(numbers: string[]): Omit<ArchiveQuery, 'words'> {
-  const [first, second, third] = numbers;
-  if (first === undefined) return {};
-  if (first.length > 2) return { yearPrefix: first, month: readPart(second), day: readPart(third) };
-  if (third === undefined && Number(second) > MONTH_COUNT) {
-    return { month: readPart(first), yearPrefix: second && expandYear(second) };
-  }
-  return { day: readPart(first), month: readPart(second), yearPrefix: third && expandYear(third) };
+    .filter((token) => token !== '');
 }
 
 /** A lone `0` is the start of a day or a month that is still being typed. */
@@ -42,23 +34,35 @@ function readPart(digits: string | undefined): number | undefined {
   return Number(digits) || undefined;
 }
 
-function readNamedMonthDate(month: number, numbers: string[]): Omit<ArchiveQuery, 'words'> {
-  const [first, second] = numbers;
-  if (first !== undefined && first.length > 2) return { month, yearPrefix: first };
-  return { month, day: readPart(first), yearPrefix: second && expandYear(second) };
+/** The archive starts after 2000, so `27` is 2027. `20` is the start of a year. */
+function readYear(digits: string | undefined): string | undefined {
+  return digits?.length === 2 && digits !== '20' ? `20${digits}` : digits;
+}
+
+function readNumericDate([first = '', second, third]: string[]): DateQuery {
+  if (first.length > 2) return { yearPrefix: first, month: readPart(second), day: readPart(third) };
+  if (third === undefined && Number(second) > MONTH_COUNT) {
+    return { month: readPart(first), yearPrefix: readYear(second) };
+  }
+  return { day: readPart(first), month: readPart(second), yearPrefix: readYear(third) };
+}
+
+/** Reads `tokens[monthIndex]` as a month name. The last number after it is the year; another is the day. */
+function readNamedMonthQuery(tokens: string[], monthIndex: number, month: number): ArchiveQuery {
+  const otherTokens = tokens.filter((_, index) => index !== monthIndex);
+  const numbers = otherTokens.filter(isNumber);
+  const year = tokens.slice(monthIndex).some(isNumber) ? numbers.pop() : undefined;
+  const words = otherTokens.filter((token) => !isNumber(token));
+  return { words, month, day: readPart(numbers[0]), yearPrefix: readYear(year) };
 }
 
 /** Returns every reading of `text`: `avril` is a month, and a surname too. */
 export function parseArchiveQuery(text: string): ArchiveQuery[] {
-  const tokens = splitWords(text);
-  const numbers = tokens.filter((token) => NUMBER.test(token));
-  const words = tokens.filter((token) => !NUMBER.test(token));
-  const namedMonthQueries = words.flatMap((word, monthIndex) => {
-    const month = findMonthNumber(word);
-    if (month === null) return [];
-    return [
-      { words: words.filter((_, index) => index !== monthIndex), ...readNamedMonthDate(month, numbers) },
-    ];
+  const tokens = splitTokens(text);
+  const namedMonthQueries = tokens.flatMap((token, index) => {
+    const month = findMonthNumber(token);
+    return month === null ? [] : [readNamedMonthQuery(tokens, index, month)];
   });
-  return [{ words, ...readNumericDate(numbers) }, ...namedMonthQueries];
+  const words = tokens.filter((token) => !isNumber(token));
+  return [{ words, ...readNumericDate(tokens.filter(isNumber)) }, ...namedMonthQueries];
 }

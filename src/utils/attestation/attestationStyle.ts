@@ -1,13 +1,10 @@
+import { LIGHT_COLORS } from '../../../components/theme/tokens';
 import type { Printer } from '../../services/device/types';
 import { FACTS_LAYOUT } from './fitFacts';
 
 export type AttestationFonts = Awaited<ReturnType<Printer['loadFonts']>>;
 
-const INK = '#22252B';
-const MUTED = '#4D5058';
-const PRIMARY = '#2E4262';
-const SEAL = '#6B4A12';
-const RULE = '#D5CFC3';
+const { text: INK, muted: MUTED, primary: PRIMARY, seal: SEAL, divider: RULE } = LIGHT_COLORS;
 
 function buildFontFace(family: string, weight: number, base64Font: string): string {
   const source = `url(data:font/ttf;base64,${base64Font}) format('truetype')`;

@@ -1,0 +1,60 @@
+import { buildEntry, buildToken } from '../../../test/builders/archive';
+import {
+  buildCertifiedDraft,
+  buildDoctorCalledDraft,
+  buildDraftRecord,
+  buildFrozenDossier,
+  buildNurse,
+  SEALED_AT,
+} from '../../../test/builders/dossiers';
+import { buildDossierId } from '../../../test/support/testDevice';
+import { linkArchiveEntries } from './archiveItems';
+import { findSealBlocker, findSealWarning } from './sealBlocker';
+
+const CORRECTION_FIELDS = {
+  supersededToken: buildToken(7),
+  supersededSealedAt: SEALED_AT,
+  correctionReason: 'Erreur',
+};
+
+test('lets a complete draft be sealed', () => {
+  expect(findSealBlocker(buildDraftRecord(buildCertifiedDraft()), buildNurse(), [])).toBeNull();
+});
+
+test('blocks a draft with a missing item', () => {
+  expect(findSealBlocker(buildDraftRecord(buildCertifiedDraft()), buildNurse({ rpps: null }), [])).toBe(
+    'incomplete',
+  );
+});
+
+test('blocks a draft whose dictation awaits its transcript', () => {
+  const dictation = {
+    id: buildDossierId(5),
+    recordedAt: SEALED_AT,
+    durationMs: 1,
+    failureCount: 0,
+    status: 'queued',
+  } as const;
+  const record = { ...buildDraftRecord(buildCertifiedDraft()), dictations: [dictation] };
+
+  expect(findSealBlocker(record, buildNurse(), [])).toBe('pendingDictation');
+});
+
+test('blocks a correction whose original another phone has corrected', () => {
+  const items = linkArchiveEntries([buildEntry(7), buildEntry(8, { supersededToken: buildToken(7) })]);
+  const record = buildDraftRecord(buildCertifiedDraft(CORRECTION_FIELDS));
+
+  expect(findSealBlocker(record, buildNurse(), items)).toBe('alreadyCorrected');
+});
+
+test('warns when a correction changes the outcome', () => {
+  const { content } = buildFrozenDossier(buildDoctorCalledDraft(CORRECTION_FIELDS));
+
+  expect(findSealWarning(content, linkArchiveEntries([buildEntry(7)]))).toBe('outcomeChanged');
+});
+
+test('warns when the source of a copy is already sealed', () => {
+  const { content } = buildFrozenDossier(buildCertifiedDraft({ sourceDossierId: buildDossierId(7) }));
+
+  expect(findSealWarning(content, linkArchiveEntries([buildEntry(7)]))).toBe('sealedElsewhere');
+});

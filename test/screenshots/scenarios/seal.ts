@@ -1,0 +1,84 @@
+import { adminFirestore } from '../../../dev/emulators/admin';
+import {
+  buildCallLog,
+  buildCertifiedDraft,
+  buildDeceased,
+  buildDoctorCalledDraft,
+  buildRefusedDraft,
+} from '../../builders/dossiers';
+import { openArchiveDetail, openArchives } from '../../e2e/pages/archivePage';
+import {
+  closeScreen,
+  confirmSeal,
+  openSealConfirmation,
+  shareAttestation,
+  showQrCode,
+  waitForPublicationState,
+} from '../../e2e/pages/sealPage';
+import { type AppOptions, openApp, type SignedInApp } from '../../e2e/support/openApp';
+import type { Camera } from '../camera';
+
+async function openConfirmation(options: AppOptions): Promise<SignedInApp> {
+  const app = await openApp(options);
+  await app.page.getByRole('button', { name: 'Saint-Flour' }).click();
+  await openSealConfirmation(app.page);
+  return app;
+}
+
+export async function captureCertificationSeal({ captureScreen, capturePdf }: Camera): Promise<void> {
+  const app = await openConfirmation({ drafts: [buildCertifiedDraft()], device: { isOffline: true } });
+  const { page } = app;
+  await captureScreen(page, 'seal-confirmation-certified');
+  await confirmSeal(page);
+  await waitForPublicationState(page, 'pending');
+  await captureScreen(page, 'sealed-offline');
+  await capturePdf((await shareAttestation(app)).bytes, 'attestation-certified');
+  await showQrCode(page);
+  await captureScreen(page, 'qr-pending');
+  await app.setDevice({ isOffline: false });
+  await waitForPublicationState(page, 'published');
+  await captureScreen(page, 'qr-published');
+  await app.setDevice({ appStatus: 'inactive' });
+  await app.setDevice({ appStatus: 'active' });
+  await captureScreen(page, 'qr-hidden');
+  await closeScreen(page);
+  await captureScreen(page, 'sealed-published');
+}
+
+export async function captureRefusalSeal({ captureScreen }: Camera): Promise<void> {
+  const { page } = await openConfirmation({ drafts: [buildRefusedDraft()] });
+  await captureScreen(page, 'seal-confirmation-refused');
+  await confirmSeal(page);
+  await waitForPublicationState(page, 'published');
+  await captureScreen(page, 'sealed-refusal');
+}
+
+export async function captureSealFailures({ captureScreen }: Camera): Promise<void> {
+  const deceased = buildDeceased({
+    surname: 'de la tour d’auvergne-lauraguais',
+    usageName: 'nguyễn',
+    firstNames: 'marie-éléonore françoise bénédicte',
+  });
+  const app = await openConfirmation({ drafts: [buildCertifiedDraft({ deceased })] });
+  const { page } = app;
+  await app.setDevice({ isDiskFull: true, isPrinterFailing: true });
+  await page.getByRole('button', { name: 'Sceller définitivement' }).click();
+  await page.getByText('Le dossier n’a pas été scellé').waitFor();
+  await captureScreen(page, 'seal-confirmation-failed');
+  await adminFirestore.doc(`roles/${app.account.authUid}`).delete();
+  await app.setDevice({ isDiskFull: false });
+  await confirmSeal(page);
+  await page.getByText('Ce dossier n’existe que sur ce téléphone').waitFor();
+  await captureScreen(page, 'sealed-unpublished');
+}
+
+export async function captureInterventionPdf({ capturePdf }: Camera): Promise<void> {
+  const callLogs = [
+    buildCallLog({ calledAt: '2027-01-10T03:04:00+01:00', reached: false }),
+    buildCallLog({ id: '00000000-0000-4000-8000-00000000c002', callRecipient: 'samu' }),
+  ];
+  const app = await openApp({ sealedDrafts: [buildDoctorCalledDraft({ callLogs })] });
+  await openArchives(app.page);
+  await openArchiveDetail(app.page, 'Delorme');
+  await capturePdf((await shareAttestation(app)).bytes, 'attestation-intervention');
+}
