@@ -8,6 +8,7 @@ const TRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'mrz',
+  'uuid',
   'firebase',
   '@firebase',
 ];

@@ -12,7 +12,6 @@ import { installPreviewControls } from './previewControls';
 async function startPreviewApp(): Promise<void> {
   const device = createPreviewDevice();
   const services = createEmulatorServices({ device, persistence: browserLocalPersistence });
-  await device.files.purgeCache();
   await installPreviewControls(services);
   registerRootComponent(() => createElement(App, { services }));
 }

@@ -17,7 +17,7 @@ function isExecutable(filePath: string): boolean {
 
 /** Returns the path of the first candidate that exists. A bare name is searched on PATH. */
 export function findExecutable(candidates: string[]): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories: string[] = (process.env.PATH ?? '').split(path.delimiter);
   return candidates
     .flatMap((candidate) => directories.map((directory) => path.resolve(directory, candidate)))
     .find(isExecutable);

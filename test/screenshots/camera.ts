@@ -36,12 +36,14 @@ export function createCamera(outputDirectory: string, onViolation: (violation: s
     async captureScreen(page, name, { scrollTo } = {}) {
       const violations = new Set<string>();
       await page.evaluate("document.getElementById('preview-notice')?.setAttribute('hidden', '')");
+      // A phone has no hover state.
+      await page.mouse.move(0, 0);
       for (const { suffix, colorScheme, viewport, isAudited } of VARIANTS) {
         await page.setViewportSize(viewport);
         await page.emulateMedia({ colorScheme });
         await waitForLayout(page);
         await scrollTo?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
-        await page.screenshot({ path: getPath(name, suffix) });
+        await page.screenshot({ path: getPath(name, suffix), animations: 'disabled' });
         if (isAudited) (await listAccessibilityViolations(page)).forEach((line) => violations.add(line));
       }
       violations.forEach((violation) => onViolation(`${name}: ${violation}`));

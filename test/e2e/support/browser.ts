@@ -9,6 +9,8 @@ const ACTION_TIMEOUT_MS = 45_000;
 const IGNORED_MESSAGES = [
   // Chromium logs every refused request, including those that the app handles.
   /^Failed to load resource/,
+  // The pages ask for reduced motion, which Reanimated reports in development.
+  /^\[Reanimated\] Reduced motion setting is enabled/,
   // Libraries that use React Native APIs which react-native-web has deprecated or lacks.
   /props\.pointerEvents is deprecated|"shadow\*" style props are deprecated|`useNativeDriver` is not supported/,
 ];
