@@ -12,6 +12,8 @@ import type { AccountActions } from '../account/accountState';
 import { getAttestationPdf } from '../attestation/getAttestationPdf';
 import { runSteps, type TaskControl } from './runSteps';
 
+type ExportServices = Pick<Services, 'clock' | 'config' | 'files' | 'keyDerivation' | 'printer' | 'random'>;
+
 export interface ExportRequest extends TaskControl {
   passphrase: string;
   nurse: Nurse;
@@ -36,7 +38,7 @@ export interface ExportResult extends ExportContents {
 
 /** One unreadable dossier or PDF is counted and skipped, so that it never blocks the backup of the others. */
 async function addDossiers(
-  services: Services,
+  services: ExportServices,
   actions: AccountActions,
   request: ExportRequest,
   writer: ExportWriter,
@@ -85,7 +87,7 @@ async function addDossiers(
 
 /** Streams an encrypted export to the cache. It leaves no file when it fails or is aborted. */
 export async function exportAccount(
-  services: Services,
+  services: ExportServices,
   actions: AccountActions,
   request: ExportRequest,
 ): Promise<ExportResult> {
