@@ -30,7 +30,7 @@ export function CopyRow({ field, status, onCopy }: CopyRowProps): ReactNode {
   const actionLabel = t(isCopied ? 'copySheet.copied' : 'copySheet.copy');
   return (
     <Touchable
-      label={`${actionLabel}, ${label}, ${field.value}`}
+      label={`${label}, ${field.value}, ${actionLabel}`}
       onPress={onCopy}
       contentStyle={rowStyles.row}
     >

@@ -6,6 +6,7 @@ import { SheetHost } from '../../../components/SheetHost';
 import { useColors } from '../../../components/theme/useColors';
 import { useReducedMotion } from '../../../components/theme/useReducedMotion';
 import { StorageBanner } from '../../components/sync/StorageBanner';
+import { useDictationQueue } from '../../hooks/capture/useDictationQueue';
 import { AboutScreen } from '../about/AboutScreen';
 import { renderAccountScreens } from '../account/routes';
 import { renderArchiveScreens } from '../archive/routes';
@@ -25,6 +26,7 @@ function FocusedStorageBanner(): ReactNode {
 const BANNER = <FocusedStorageBanner />;
 
 export function RootNavigator(): ReactNode {
+  useDictationQueue();
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
   const theme = useMemo(
