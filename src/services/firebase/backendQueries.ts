@@ -1,7 +1,10 @@
+import { FirebaseError } from 'firebase/app';
 import {
   collection,
+  doc,
   documentId,
   type Firestore,
+  getDoc,
   getDocs,
   limit,
   orderBy,
@@ -17,7 +20,7 @@ import { z } from 'zod';
 import { hex256Schema, idSchema, timestampSchema, verifyTokenSchema } from '../../utils/seal/v1/fields';
 import type { Page, ServerSeal } from './backendTypes';
 
-/** An `in` filter takes 30 values at most. */
+/** Each seal of a page takes one more request, for its content. */
 const SEAL_PAGE_SIZE = 25;
 const PAGE_SIZE = 200;
 
@@ -30,6 +33,8 @@ const sealDocumentSchema = z.object({
   fingerprint: hex256Schema.catch('0'.repeat(64)),
   attestationFingerprint: hex256Schema.nullable().catch('0'.repeat(64)),
 });
+type SealDocument = z.infer<typeof sealDocumentSchema>;
+
 const sealedContentSchema = z.string().catch('');
 
 export function queryByOwner(firestore: Firestore, collectionName: string, authUid: string): Query {
@@ -61,12 +66,24 @@ function decodeSealCursor(cursor: string): unknown[] {
   return [new Timestamp(Number(seconds), Number(nanoseconds)), verifyToken];
 }
 
-async function fetchSealedContents(dossiers: Query, dossierIds: string[]): Promise<Map<string, string>> {
-  if (dossierIds.length === 0) return new Map();
-  const { docs } = await getDocs(query(dossiers, where(documentId(), 'in', dossierIds)));
-  return new Map(
-    docs.map((snapshot) => [snapshot.id, sealedContentSchema.parse(snapshot.get('sealedContent'))]),
-  );
+/** Empty, which fails verification, when the dossier is missing or no longer names this account as its owner. */
+async function fetchSealedContent(firestore: Firestore, dossierId: string): Promise<string> {
+  try {
+    const snapshot = await getDoc(doc(firestore, 'dossiers', dossierId));
+    return sealedContentSchema.parse(snapshot.get('sealedContent'));
+  } catch (error) {
+    if (error instanceof FirebaseError && error.code === 'permission-denied') return '';
+    throw error;
+  }
+}
+
+async function fetchServerSeal(firestore: Firestore, sealDocument: SealDocument): Promise<ServerSeal> {
+  const { dossierId, receivedAt, sealedAt, ...hashes } = sealDocument;
+  const sealedContent = await fetchSealedContent(firestore, dossierId);
+  return {
+    dossierId,
+    seal: { ...hashes, sealedContent, sealedAt: sealedAt ?? receivedAt.toDate().toISOString() },
+  };
 }
 
 export async function fetchSealPage(
@@ -88,20 +105,9 @@ export async function fetchSealPage(
   const sealDocuments = docs.flatMap(
     (snapshot) => sealDocumentSchema.safeParse({ ...snapshot.data(), verifyToken: snapshot.id }).data ?? [],
   );
-  const sealedContents = await fetchSealedContents(
-    queryByOwner(firestore, 'dossiers', authUid),
-    sealDocuments.map(({ dossierId }) => dossierId),
-  );
   const lastSnapshot = docs.at(-1);
   return {
-    items: sealDocuments.map(({ dossierId, receivedAt, sealedAt, ...hashes }) => ({
-      dossierId,
-      seal: {
-        ...hashes,
-        sealedAt: sealedAt ?? receivedAt.toDate().toISOString(),
-        sealedContent: sealedContents.get(dossierId) ?? '',
-      },
-    })),
+    items: await Promise.all(sealDocuments.map((sealDocument) => fetchServerSeal(firestore, sealDocument))),
     cursor: lastSnapshot ? encodeSealCursor(lastSnapshot) : cursor,
     hasMore: docs.length === SEAL_PAGE_SIZE,
   };

@@ -19,7 +19,13 @@ export interface Cipher {
   decryptText(ciphertext: string): string | null;
 }
 
-const BASE64_GROUP_LENGTH = 4;
+function parseBase64(text: string): Uint8Array | null {
+  try {
+    return decodeBase64(text);
+  } catch {
+    return null;
+  }
+}
 
 export function createCipher(key: Uint8Array, random: RandomSource): Cipher {
   const { nonceLength } = secretbox;
@@ -39,9 +45,8 @@ export function createCipher(key: Uint8Array, random: RandomSource): Cipher {
     decryptBytes,
     encryptText: (plaintext) => encodeBase64(encryptBytes(encodeUtf8(plaintext))),
     decryptText(ciphertext) {
-      // decodeBase64 throws on a truncated group.
-      if (ciphertext.length % BASE64_GROUP_LENGTH !== 0) return null;
-      const plaintext = decryptBytes(decodeBase64(ciphertext));
+      const bytes = parseBase64(ciphertext);
+      const plaintext = bytes && decryptBytes(bytes);
       return plaintext && decodeUtf8(plaintext);
     },
   };

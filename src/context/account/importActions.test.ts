@@ -1,0 +1,94 @@
+import { buildCertifiedDraft, buildNurse, buildSeal, DOSSIER_ID } from '../../../test/builders/dossiers';
+import {
+  addOwnDraft,
+  closeAccounts,
+  createTestDevice,
+  editContext,
+  getContext,
+  sealOwnDraft,
+  startAccount,
+} from '../../../test/support/testDevice';
+
+afterEach(closeAccounts);
+
+test('publishes an imported seal', async () => {
+  const device = createTestDevice();
+  const { actions } = await startAccount(device);
+
+  expect(await actions.importSeal(buildSeal())).toBe(true);
+
+  await actions.syncNow();
+  expect(device.backend.documents.seals.get(DOSSIER_ID)?.seal).toEqual(buildSeal());
+});
+
+test('keeps the local seal of a dossier that is already sealed', async () => {
+  const store = await startAccount(createTestDevice());
+  const localSeal = await sealOwnDraft(store);
+
+  expect(await store.actions.importSeal(buildSeal())).toBe(false);
+  expect((await store.actions.readSealedDossier(DOSSIER_ID)).seal).toEqual(localSeal);
+});
+
+test('repairs a seal that came altered from the server', async () => {
+  const device = createTestDevice();
+  const seal = { ...buildSeal(), sealedContent: '{}' };
+  device.backend.documents.seals.set(DOSSIER_ID, {
+    dossierId: DOSSIER_ID,
+    authUid: 'nurse-1',
+    supersededToken: null,
+    seal,
+  });
+  const { actions } = await startAccount(device);
+
+  await actions.importSeal(buildSeal());
+
+  expect((await actions.readSealedDossier(DOSSIER_ID)).check.status).toBe('valid');
+});
+
+test('rejects an altered seal', async () => {
+  const { actions } = await startAccount(createTestDevice());
+
+  await expect(actions.importSeal({ ...buildSeal(), sealedContent: '{}' })).rejects.toThrow(
+    'received altered',
+  );
+});
+
+test('rejects the seal of another account', async () => {
+  const { actions } = await startAccount(createTestDevice());
+  const seal = buildSeal(buildCertifiedDraft({ authUid: 'nurse-2' }), buildNurse());
+
+  await expect(actions.importSeal(seal)).rejects.toThrow('received nurse-2');
+});
+
+test('keeps an imported draft that the server never held', async () => {
+  const store = await startAccount(createTestDevice());
+
+  expect(await store.actions.importDraft(buildCertifiedDraft())).toBe(true);
+
+  await store.actions.syncNow();
+  expect(store.getState().drafts[DOSSIER_ID]?.dossier).toEqual(buildCertifiedDraft());
+});
+
+test('does not overwrite a draft', async () => {
+  const store = await startAccount(createTestDevice());
+  const exportedDraft = addOwnDraft(store);
+  editContext(store, DOSSIER_ID, 'later');
+
+  expect(await store.actions.importDraft(exportedDraft)).toBe(false);
+  expect(getContext(store, DOSSIER_ID)).toBe('later');
+});
+
+test('skips a draft that was deleted since', async () => {
+  const store = await startAccount(createTestDevice());
+  const exportedDraft = addOwnDraft(store);
+  store.actions.deleteDraft(DOSSIER_ID);
+
+  expect(await store.actions.importDraft(exportedDraft)).toBe(false);
+});
+
+test('skips a draft that was sealed since', async () => {
+  const store = await startAccount(createTestDevice());
+  await sealOwnDraft(store);
+
+  expect(await store.actions.importDraft(buildCertifiedDraft())).toBe(false);
+});
