@@ -53,17 +53,18 @@ function sendJson(response: ServerResponse, status: number, body: object): void 
 }
 
 function answerAudio(response: ServerResponse, audio: Buffer): void {
-  const [, command, argument = ''] = /^(status|text|body|hang):(.*)$/s.exec(audio.toString()) ?? [];
+  const [, command, argument = ''] = /^(status|text|body|hang|reset):(.*)$/s.exec(audio.toString()) ?? [];
   if (command === 'hang') return;
-  if (command === 'status') sendJson(response, Number(argument), { error: 'Simulated provider error' });
+  if (command === 'reset') response.destroy();
+  else if (command === 'status') sendJson(response, Number(argument), { error: 'Simulated provider error' });
   else if (command === 'body') response.end(argument);
   else sendJson(response, 200, { text: command === 'text' ? argument : FAKE_TRANSCRIPT });
 }
 
 /**
  * Starts a stand-in for the speech provider on the loopback interface. The audio bytes select the
- * reply: `status:<code>`, `text:<transcript>`, `body:<raw body>` or `hang:` (no reply). Any other
- * audio gets `FAKE_TRANSCRIPT`.
+ * reply: `status:<code>`, `text:<transcript>`, `body:<raw body>`, `hang:` (no reply) or `reset:`
+ * (dropped connection). Any other audio gets `FAKE_TRANSCRIPT`.
  */
 export async function startSpeechProviderServer({
   port,

@@ -1,5 +1,5 @@
 import type { CallableRequest } from 'firebase-functions/https';
-import { warn as logWarning } from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import { MAX_DICTATION_BYTES, MAX_DICTATION_DURATION_MS } from '../../../src/utils/limits';
@@ -48,7 +48,7 @@ export async function handleTranscribeAudio(
 
   const result = await provider.transcribeAudio(audio);
   if (result.status === 'failed') {
-    logWarning('Speech provider request failed', { cause: result.cause });
+    logger.warn('Speech provider request failed', { cause: result.cause });
     throw createRefusal('provider_error', `The speech provider request failed: ${result.cause}`);
   }
   return { text: result.text.trim() };

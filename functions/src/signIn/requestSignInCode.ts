@@ -1,5 +1,5 @@
 import type { CallableRequest } from 'firebase-functions/https';
-import { error as logError } from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import { z } from 'zod';
 
 import type { RequestSignInCodeRequest } from '../../../src/utils/server/contracts';
@@ -32,7 +32,7 @@ export async function handleRequestSignInCode(
   try {
     await (code === null ? mailer.checkConnection() : mailer.sendCode(email, code, language));
   } catch (error) {
-    logError('SMTP request failed', { errorCode: getErrorCode(error) });
+    logger.error('SMTP request failed', { errorCode: getErrorCode(error) });
     throw createRefusal('mail_unavailable', 'The SMTP server did not accept the request');
   }
   return {};

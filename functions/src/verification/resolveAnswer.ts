@@ -1,4 +1,4 @@
-import { error as logError } from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 
 import { verifyTokenSchema } from '../../../src/utils/seal/v1/fields';
 import { getErrorCode } from '../getErrorCode';
@@ -26,7 +26,7 @@ export async function resolveAnswer(
   try {
     return await Promise.race([lookUp(verifyToken), timeout]);
   } catch (error) {
-    logError('Seal lookup failed', { errorCode: getErrorCode(error) });
+    logger.error('Seal lookup failed', { errorCode: getErrorCode(error) });
     return { status: 'unavailable' };
   } finally {
     clearTimeout(timer);

@@ -1,0 +1,68 @@
+import { EMULATOR_HOST, FIREBASE_OPTIONS, PORTS, PROJECT_ID } from '../../../dev/emulators/config';
+import type { Credentials, EmulatorAccount } from '../../../dev/emulators/createEmulatorAccount';
+import { getRefusalReason, type RefusalReason } from '../../../src/utils/server/contracts';
+import { SERVER_REGION } from '../../../src/utils/serverRegion';
+import { createAccount } from '../accounts';
+
+export interface Caller {
+  idToken?: string;
+  /** The value that Google's front end would put in `X-Forwarded-For`. */
+  ipAddress?: string;
+}
+
+export interface SignedInAccount extends EmulatorAccount {
+  idToken: string;
+}
+
+export interface FunctionReply<Result> {
+  result?: Result;
+  error?: { status: string; message: string };
+  /** Null when the call succeeded or failed without a refusal. */
+  refusalReason: RefusalReason | null;
+}
+
+async function postJson(url: string, body: object, headers: Record<string, string> = {}) {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
+  return response.json();
+}
+
+/** Calls a function over the callable protocol and returns its reply, refusal or not. */
+export async function callFunction<Result = unknown>(
+  functionName: string,
+  data: unknown,
+  { idToken, ipAddress }: Caller = {},
+): Promise<FunctionReply<Result>> {
+  const url = `http://${EMULATOR_HOST}:${PORTS.functions}/${PROJECT_ID}/${SERVER_REGION}/${functionName}`;
+  const headers = {
+    ...(idToken && { authorization: `Bearer ${idToken}` }),
+    ...(ipAddress && { 'x-forwarded-for': ipAddress }),
+  };
+  const reply = await postJson(url, { data }, headers);
+  return { ...reply, refusalReason: getRefusalReason(reply.error) };
+}
+
+/** Calls a sign-in method of the Auth REST API and returns the ID token. */
+async function requestIdToken(method: string, body: object): Promise<string> {
+  const apiUrl = `http://${EMULATOR_HOST}:${PORTS.auth}/identitytoolkit.googleapis.com/v1`;
+  const url = `${apiUrl}/accounts:${method}?key=${FIREBASE_OPTIONS.apiKey}`;
+  const { idToken, error } = await postJson(url, { ...body, returnSecureToken: true });
+  if (error) throw new Error(`${method} failed: ${error.message}`);
+  return idToken;
+}
+
+export function exchangePassword({ email, password }: Credentials): Promise<string> {
+  return requestIdToken('signInWithPassword', { email, password });
+}
+
+export function exchangeCustomToken(customToken: string | undefined): Promise<string> {
+  return requestIdToken('signInWithCustomToken', { token: customToken });
+}
+
+export async function createSignedInAccount(options?: { hasRole: boolean }): Promise<SignedInAccount> {
+  const account = await createAccount(options);
+  return { ...account, idToken: await exchangePassword(account) };
+}
