@@ -3,6 +3,8 @@ import { type Browser, chromium } from 'playwright-core';
 import { findExecutable, SetupError } from './prerequisites';
 
 const DEFAULT_EXECUTABLES = [
+  // It has no browser UI, which saves a second of CPU time for each profile.
+  'chromium-headless-shell',
   'chromium',
   'chromium-browser',
   'google-chrome',

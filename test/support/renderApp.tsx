@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { act, configure, render, screen } from '@testing-library/react-native';
 
 import { seedDevice } from '../../dev/seed/seedDevice';
@@ -11,6 +13,9 @@ import { toDraftRecord } from './toDraftRecord';
 
 // The default of 1 s is shorter than the first render of a screen on a busy machine.
 configure({ asyncUtilTimeout: 15_000 });
+
+/** Covers the unlock prompt and the state that React Navigation's tab view sets 32 ms after it mounts. */
+const START_UP_DELAY_MS = 60;
 
 export const FAKE_ACCOUNT = {
   authUid: AUTH_UID,
@@ -40,7 +45,6 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<{ servi
     await seedDevice(services, FAKE_ACCOUNT, { nurse, drafts: drafts.map(toDraftRecord), seals });
   render(<App services={services} />);
   await screen.findAllByRole('heading');
-  // The app starts locked, and the fake answers the unlock prompt one render later.
-  await act(async () => {});
+  await act(() => sleep(START_UP_DELAY_MS));
   return { services };
 }
