@@ -37,10 +37,18 @@ interface ChoiceChipsProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value | null;
   onChange(value: Value): void;
+  /** Lays the options out in two equal columns, for long labels. */
+  isGrid?: boolean;
 }
 
 /** A single choice among short options. Two options share the width equally. */
-export function ChoiceChips<Value>({ label, options, value, onChange }: ChoiceChipsProps<Value>): ReactNode {
+export function ChoiceChips<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  isGrid = false,
+}: ChoiceChipsProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option) => (
@@ -48,7 +56,7 @@ export function ChoiceChips<Value>({ label, options, value, onChange }: ChoiceCh
           key={option.label}
           label={option.label}
           isSelected={option.value === value}
-          hasEqualWidth={options.length === 2}
+          hasEqualWidth={isGrid || options.length === 2}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -59,7 +67,7 @@ export function ChoiceChips<Value>({ label, options, value, onChange }: ChoiceCh
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   chip: { maxWidth: '100%' },
-  equalChip: { flex: 1 },
+  equalChip: { flexGrow: 1, flexBasis: '40%' },
   content: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -68,5 +76,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md - 2,
     paddingVertical: SPACING.xs,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
 });
