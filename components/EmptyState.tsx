@@ -12,6 +12,8 @@ interface EmptyStateProps {
   iconColor?: ColorRole;
   title: string;
   message: string;
+  /** 1 on a screen that has no other title. */
+  headingLevel?: 1 | 2;
 }
 
 /** An empty or error state: a heading, one sentence and, as children, the next step. */
@@ -20,6 +22,7 @@ export function EmptyState({
   iconColor = 'primary',
   title,
   message,
+  headingLevel = 2,
   children,
 }: PropsWithChildren<EmptyStateProps>): ReactNode {
   const colors = useColors();
@@ -28,7 +31,7 @@ export function EmptyState({
       <View style={[styles.badge, { backgroundColor: colors.surface, borderColor: colors.divider }]}>
         <Icon name={icon} color={iconColor} size={30} />
       </View>
-      <Heading level={2} variant="section" style={styles.text}>
+      <Heading level={headingLevel} variant="section" style={styles.text}>
         {title}
       </Heading>
       <AppText color="muted" style={styles.text}>
