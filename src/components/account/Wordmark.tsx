@@ -1,33 +1,29 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '../../../components/AppText';
-import { useColors } from '../../../components/theme/useColors';
+import { Heading } from '../../../components/Heading';
+import { SealMark } from '../../../components/SealMark';
+import { SPACING } from '../../../components/theme/tokens';
 
-/** A pen stroke that swells, then tapers. */
-const UNDERLINE_PATH = 'M2 11C38 4 96 0 158 3C98 3.5 42 8.5 3 14.5C0.5 14.8 0 11.5 2 11Z';
+/** Below this window height, the mark would push the sign-in form out of view. */
+const MIN_HEIGHT_FOR_MARK = 700;
 
-/** The app's name, underlined as one underlines a signature. */
+/** The app's icon and name, as the main heading of a screen. */
 export function Wordmark(): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
+  const { height } = useWindowDimensions();
   return (
     <View style={styles.wordmark}>
-      <AppText variant="display" color="primary" allowFontScaling={false} style={styles.name}>
+      {height >= MIN_HEIGHT_FOR_MARK && <SealMark size={88} />}
+      <Heading variant="display" color="primary" maxFontSizeMultiplier={1.3} style={styles.name}>
         {t('common.appName')}
-      </AppText>
-      <View aria-hidden>
-        <Svg width={160} height={16} viewBox="0 0 160 16">
-          <Path d={UNDERLINE_PATH} fill={colors.seal} />
-        </Svg>
-      </View>
+      </Heading>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  wordmark: { alignItems: 'center' },
-  name: { fontSize: 56, lineHeight: 72 },
+  wordmark: { alignItems: 'center', gap: SPACING.md },
+  name: { fontSize: 48, lineHeight: 62 },
 });

@@ -1,8 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 
 import { SIGNATURE_WIDTH } from '../../utils/seal/v1/signer';
-import { type Point, smoothStroke } from '../../utils/signature/strokes';
+import { createStrokeRecorder } from '../../utils/signature/strokeRecorder';
 
 interface StrokeGesture {
   gesture: PanGesture;
@@ -12,18 +12,17 @@ interface StrokeGesture {
 
 /** Turns the touches on a pad `padWidth` points wide into smoothed strokes. */
 export function useStrokeGesture(padWidth: number, onStroke: (stroke: string) => void): StrokeGesture {
-  const touchPointsRef = useRef<Point[]>([]);
+  const [recorder] = useState(createStrokeRecorder);
   const [activeStroke, setActiveStroke] = useState<string | null>(null);
 
   function addTouch({ x, y }: { x: number; y: number }): void {
     const scale = SIGNATURE_WIDTH / padWidth;
-    touchPointsRef.current.push([x * scale, y * scale]);
-    setActiveStroke(smoothStroke(touchPointsRef.current));
+    setActiveStroke(recorder.addPoint([x * scale, y * scale]));
   }
 
   function finishStroke(): void {
-    if (touchPointsRef.current.length > 0) onStroke(smoothStroke(touchPointsRef.current));
-    touchPointsRef.current = [];
+    const stroke = recorder.finishStroke();
+    if (stroke !== null) onStroke(stroke);
     setActiveStroke(null);
   }
 

@@ -16,7 +16,7 @@ export const account: typeof frenchStrings = {
     unavailable: 'The service is unavailable at the moment. Try again in a few minutes.',
   },
   signIn: {
-    tagline: 'The death examination, from the call to the seal.',
+    tagline: 'The death examination, for authorised registered nurses.',
     email: 'Email address',
     password: 'Password',
     passwordRequired: 'Enter your password, or get a code by email.',
@@ -25,7 +25,6 @@ export const account: typeof frenchStrings = {
     submit: 'Sign in',
     requestCode: 'Email me a code',
     forgotPassword: 'Forgot your password?',
-    audience: 'For authorised registered nurses only.',
     expiredTitle: 'Your session has ended',
     expiredMessage: 'Your dossiers are kept on this phone. Sign in again to get back to them.',
   },
@@ -65,9 +64,9 @@ export const account: typeof frenchStrings = {
       'Your access was withdrawn. You can read and export your dossiers, but no longer create or edit any.',
   },
   storageLocked: {
-    title: 'Your dossiers cannot be opened right now',
+    title: 'Storage unavailable',
     message:
-      'The phone’s encrypted storage is not responding. Nothing was erased. Unlock the phone, check that it has free space, then try again.',
+      'Your dossiers cannot be opened right now, but nothing was erased. Unlock the phone, check that it has free space, then try again.',
   },
   restore: {
     running: 'Looking for your profile and dossiers…',

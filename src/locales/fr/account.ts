@@ -14,7 +14,7 @@ export const account = {
     unavailable: 'Le service est indisponible pour le moment. Réessayez dans quelques minutes.',
   },
   signIn: {
-    tagline: 'Le constat de décès, de l’appel au scellé.',
+    tagline: 'Le constat de décès, pour les infirmières et infirmiers habilités.',
     email: 'Adresse e-mail',
     password: 'Mot de passe',
     passwordRequired: 'Saisissez votre mot de passe, ou recevez un code par e-mail.',
@@ -23,7 +23,6 @@ export const account = {
     submit: 'Se connecter',
     requestCode: 'Recevoir un code par e-mail',
     forgotPassword: 'Mot de passe oublié\u00a0?',
-    audience: 'Réservé aux infirmières et infirmiers habilités.',
     expiredTitle: 'Votre session a pris fin',
     expiredMessage: 'Vos dossiers sont conservés sur ce téléphone. Reconnectez-vous pour les retrouver.',
   },
@@ -63,9 +62,9 @@ export const account = {
       'Votre accès a été retiré. Vous pouvez consulter et exporter vos dossiers, mais plus en créer ni en modifier.',
   },
   storageLocked: {
-    title: 'Vos dossiers sont inaccessibles pour l’instant',
+    title: 'Stockage inaccessible',
     message:
-      'Le stockage chiffré du téléphone ne répond pas. Rien n’a été effacé. Déverrouillez le téléphone, vérifiez qu’il reste de l’espace libre, puis réessayez.',
+      'Vos dossiers ne peuvent pas être ouverts pour l’instant, mais rien n’a été effacé. Déverrouillez le téléphone, vérifiez qu’il reste de l’espace libre, puis réessayez.',
   },
   restore: {
     running: 'Recherche de votre profil et de vos dossiers…',

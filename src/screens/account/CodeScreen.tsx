@@ -28,6 +28,7 @@ export function CodeScreen({ email, description, onSubmit, onBack }: CodeScreenP
   const [text, setText] = useState('');
   const [errorKey, setErrorKey] = useState<LocaleKey | undefined>();
   const [isResent, setIsResent] = useState(false);
+  const isCodeRefused = request.failureReason === 'invalid_code';
   useHardwareBack(onBack);
 
   function changeText(nextText: string): void {
@@ -57,7 +58,7 @@ export function CodeScreen({ email, description, onSubmit, onBack }: CodeScreenP
       subtitle={description}
       footer={
         <>
-          <AuthFailureNotice reason={request.failureReason} />
+          <AuthFailureNotice reason={isCodeRefused ? null : request.failureReason} />
           <Button
             label={t('account.code.submit')}
             isBusy={request.pendingName === 'submit'}
@@ -71,7 +72,7 @@ export function CodeScreen({ email, description, onSubmit, onBack }: CodeScreenP
         value={text}
         onChangeText={changeText}
         hint={t('account.code.hint')}
-        error={errorKey && t(errorKey)}
+        error={isCodeRefused ? t('account.errors.invalid_code') : errorKey && t(errorKey)}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -40,6 +40,7 @@ export function FirstRestoreScreen(): ReactNode {
       }
     >
       <EmptyState
+        headingLevel={1}
         icon="cloud-off-outline"
         iconColor="warning"
         title={t('account.restore.interruptedTitle')}

@@ -32,7 +32,7 @@ export function LockScreen({ hasFailed, onUnlock }: LockScreenProps): ReactNode 
     >
       <View style={styles.content}>
         <Wordmark />
-        <Heading variant="section" style={styles.title}>
+        <Heading level={2} variant="section" style={styles.title}>
           {t('account.lock.title')}
         </Heading>
         <AppText color="muted" style={styles.message}>

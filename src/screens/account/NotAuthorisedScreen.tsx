@@ -41,6 +41,7 @@ export function NotAuthorisedScreen(): ReactNode {
       }
     >
       <EmptyState
+        headingLevel={1}
         icon="account-clock-outline"
         title={t('account.notAuthorised.title')}
         message={t('account.notAuthorised.message', { email })}

@@ -35,6 +35,7 @@ export function PasswordSteps({ form, header, onDone }: PasswordStepsProps): Rea
     return (
       <Screen footer={<Button label={t('common.continue')} onPress={onDone} />}>
         <EmptyState
+          headingLevel={1}
           icon="check"
           iconColor="success"
           title={t('account.password.savedTitle')}

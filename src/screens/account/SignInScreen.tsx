@@ -74,14 +74,7 @@ export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): React
         autoComplete="current-password"
         onSubmitEditing={form.submitPassword}
       />
-      <View>
-        <Button
-          variant="text"
-          icon="email-outline"
-          label={t('account.signIn.requestCode')}
-          isBusy={form.pendingName === 'sign_in_code'}
-          onPress={() => form.requestCode('sign_in_code')}
-        />
+      <View style={styles.forgotPassword}>
         <Button
           variant="text"
           label={t('account.signIn.forgotPassword')}
@@ -89,14 +82,23 @@ export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): React
           onPress={() => form.requestCode('reset_code')}
         />
       </View>
-      <AppText variant="secondary" color="muted" style={styles.centered}>
-        {t('account.signIn.audience')}
-      </AppText>
+      <View style={styles.codeButton}>
+        <Button
+          variant="secondary"
+          icon="email-outline"
+          label={t('account.signIn.requestCode')}
+          isBusy={form.pendingName === 'sign_in_code'}
+          onPress={() => form.requestCode('sign_in_code')}
+        />
+      </View>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  brand: { flexGrow: 1, justifyContent: 'center', gap: SPACING.md, paddingVertical: SPACING.sm },
+  brand: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs, paddingBottom: SPACING.sm },
+  forgotPassword: { alignItems: 'flex-end', marginTop: -SPACING.sm, marginRight: -SPACING.md },
+  // Sits next to the pinned button, but scrolls, so that the open keyboard leaves room for the fields.
+  codeButton: { marginBottom: -SPACING.xl },
   centered: { textAlign: 'center' },
 });

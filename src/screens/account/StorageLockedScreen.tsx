@@ -16,6 +16,7 @@ export function StorageLockedScreen(): ReactNode {
       footer={<Button label={t('common.retry')} onPress={() => void start()} />}
     >
       <EmptyState
+        headingLevel={1}
         icon="database-lock-outline"
         iconColor="warning"
         title={t('account.storageLocked.title')}

@@ -3,7 +3,7 @@ import { getStroke, type StrokeOptions } from 'perfect-freehand';
 import { parseStroke, type Point } from './strokes';
 
 /** The stored points are already smoothed, hence no `streamline`. */
-const PEN_OPTIONS: StrokeOptions = { size: 8, thinning: 0.45, smoothing: 0.4, streamline: 0, last: true };
+const PEN_OPTIONS: StrokeOptions = { size: 10, thinning: 0.45, smoothing: 0.4, streamline: 0, last: true };
 
 function formatPoint([x, y]: Point): string {
   return `${x.toFixed(1)},${y.toFixed(1)}`;

@@ -1,0 +1,83 @@
+import type { Locator, Page } from 'playwright-core';
+
+import type { Credentials } from '../../../dev/emulators/createEmulatorAccount';
+import { SIGNATURE_HEIGHT, SIGNATURE_WIDTH } from '../../../src/utils/seal/v1/signer';
+import { parseStroke } from '../../../src/utils/signature/strokes';
+import { buildSignatureStrokes } from '../../builders/dossiers';
+import { waitForEmail } from '../../support/inbox';
+
+export function getButton(page: Page, name: string | RegExp): Locator {
+  return page.getByRole('button', { name, exact: true });
+}
+
+export function getField(page: Page, label: string): Locator {
+  return page.getByLabel(label, { exact: true });
+}
+
+export async function waitForHeading(page: Page, name: string): Promise<void> {
+  await page.getByRole('heading', { name }).waitFor();
+}
+
+export async function signInWithPassword(page: Page, { email, password }: Credentials): Promise<void> {
+  await getField(page, 'Adresse e-mail').fill(email);
+  await getField(page, 'Mot de passe').fill(password);
+  await getButton(page, 'Se connecter').click();
+}
+
+/** Returns the code, as read from the SMTP server. */
+export async function requestCode(page: Page, email: string, buttonName: string | RegExp): Promise<string> {
+  await getField(page, 'Adresse e-mail').fill(email);
+  await getButton(page, buttonName).click();
+  const { text } = await waitForEmail(email);
+  const code = /\b\d{8}\b/.exec(text)?.[0];
+  if (code === undefined) throw new Error(`The email to ${email} holds no 8-digit code`);
+  return code;
+}
+
+export async function submitCode(page: Page, code: string): Promise<void> {
+  await getField(page, 'Code à 8 chiffres').fill(code);
+  await getButton(page, 'Valider le code').click();
+}
+
+export async function fillIdentity(page: Page): Promise<void> {
+  await getField(page, 'Prénom').fill('Claire');
+  await getField(page, 'Nom').fill('Bonnet');
+  await getField(page, 'Commune d’exercice').fill('saint flour');
+  await getButton(page, /^Saint-Flour, Cantal/).click();
+  await getField(page, 'Numéro RPPS').fill('997 001 234 58');
+}
+
+/** Draws with the mouse. `strokes` are in the signature's coordinate space. */
+export async function drawSignature(page: Page, strokes = buildSignatureStrokes()): Promise<void> {
+  const pad = page.getByRole('img', { name: 'Zone de signature' });
+  await pad.hover();
+  const box = await pad.boundingBox();
+  if (box === null) throw new Error('The signature pad has no bounding box');
+  for (const stroke of strokes) {
+    // Every third point is enough, and each mouse move is a round trip to the browser.
+    const points = parseStroke(stroke).filter((_, index) => index % 3 === 0);
+    for (const [index, [x, y]] of points.entries()) {
+      await page.mouse.move(
+        box.x + (x * box.width) / SIGNATURE_WIDTH,
+        box.y + (y * box.height) / SIGNATURE_HEIGHT,
+      );
+      if (index === 0) await page.mouse.down();
+    }
+    await page.mouse.up();
+  }
+}
+
+export async function openProfile(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: 'Profil' }).click();
+}
+
+export async function confirmSignOut(page: Page): Promise<void> {
+  await page.getByRole('dialog').getByRole('button', { name: 'Se déconnecter' }).click();
+  await getField(page, 'Adresse e-mail').waitFor();
+}
+
+export async function signOut(page: Page): Promise<void> {
+  await openProfile(page);
+  await getButton(page, 'Se déconnecter').click();
+  await confirmSignOut(page);
+}
