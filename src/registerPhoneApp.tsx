@@ -14,7 +14,5 @@ async function syncSignedInAccount(services: Services): Promise<void> {
 /** Call at the module scope of a phone's entry point, which also runs for the background task. */
 export function registerPhoneApp(services: Services): void {
   defineSyncTask(() => syncSignedInAccount(services));
-  // Both are tried again at the next start, and neither failure may keep the nurse from her dossiers.
-  void Promise.allSettled([services.files.purgeCache(), services.backgroundTask.registerSyncTask()]);
   registerRootComponent(() => <App services={services} />);
 }

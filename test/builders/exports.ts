@@ -13,6 +13,7 @@ import { createFakeRandom } from '../fakes/device/fakeRandom';
 import { buildNurse, buildSeal, SEALED_AT } from './dossiers';
 
 export const PASSPHRASE = 'égard fixture passphrase';
+export const EXPORT_FIXTURE_PATH = 'test/fixtures/export-v1/export.zip';
 export const FIRST_ENTRY_NAME = 'entries/000001.bin';
 
 /** File contents by path. */
