@@ -21,7 +21,7 @@ export function CorrectionRow({ dossier, onOpenDraft }: CorrectionRowProps): Rea
   if (openCorrection !== null) {
     return (
       <ListRow
-        icon="file-replace-outline"
+        icon="file-edit-outline"
         title={t('archive.correction.resume')}
         status={{ icon: 'progress-pencil', color: 'warning', label: t('archive.correction.notSealed') }}
         onPress={() => onOpenDraft(openCorrection)}
@@ -31,7 +31,7 @@ export function CorrectionRow({ dossier, onOpenDraft }: CorrectionRowProps): Rea
   return (
     <>
       <ListRow
-        icon="file-replace-outline"
+        icon="file-edit-outline"
         title={t('archive.correction.issue')}
         onPress={() => setIsConfirming(true)}
       />

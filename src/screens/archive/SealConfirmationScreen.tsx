@@ -24,6 +24,9 @@ export function SealConfirmationScreen({
   const { dossierId } = route.params;
   const preview = useSealDossier(dossierId);
   const header = <ScreenHeader label={t('archive.confirmation.label')} onBack={navigation.goBack} />;
+  const backButton = (
+    <Button variant="text" label={t('archive.confirmation.backToSummary')} onPress={navigation.goBack} />
+  );
 
   if (typeof preview === 'string') {
     return (
@@ -34,11 +37,7 @@ export function SealConfirmationScreen({
           title={t('archive.confirmation.blockedTitle')}
           message={t(`archive.confirmation.blockers.${preview}`)}
         >
-          <Button
-            variant="text"
-            label={t('archive.confirmation.backToSummary')}
-            onPress={navigation.goBack}
-          />
+          {backButton}
         </EmptyState>
       </Screen>
     );
@@ -61,6 +60,8 @@ export function SealConfirmationScreen({
         isBusy={isSealing}
         onPress={() => void confirmSeal()}
       />
+      {/* It lies under the summary's Seal button, so a double tap there cannot confirm. */}
+      {backButton}
     </>
   );
 

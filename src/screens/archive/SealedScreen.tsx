@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -10,6 +10,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { SealMark } from '../../../components/SealMark';
+import { SPACING } from '../../../components/theme/tokens';
 import { describeIntervention } from '../../components/archive/describeIntervention';
 import { FingerprintRow } from '../../components/archive/FingerprintRow';
 import { PublicationRow } from '../../components/archive/PublicationRow';
@@ -32,16 +33,7 @@ export function SealedScreen({ navigation, route }: RootScreenProps<'Sealed'>): 
     const isCertificateCorrected = content.supersededToken !== null && content.dossier.certDeclAt !== null;
     const footer = (
       <>
-        {hasAttestation && (
-          <>
-            <Button
-              variant="text"
-              label={t('archive.actions.copySheet')}
-              onPress={() => navigation.navigate('CopySheet', { dossierId })}
-            />
-            <ShareAttestationButton dossier={dossier} isPreparedOnMount />
-          </>
-        )}
+        {hasAttestation && <ShareAttestationButton dossier={dossier} isPreparedOnMount />}
         <ShowQrButton onPress={() => navigation.navigate('QrCode', { dossierId })} />
       </>
     );
@@ -62,7 +54,17 @@ export function SealedScreen({ navigation, route }: RootScreenProps<'Sealed'>): 
           <PublicationRow dossierId={dossierId} />
         </Card>
         {isCertificateCorrected && <Notice message={t('archive.correction.certificateReminder')} />}
-        {!hasAttestation && <Notice message={t('archive.confirmation.documents.refused')} />}
+        {hasAttestation ? (
+          <View style={styles.copySheet}>
+            <Button
+              variant="text"
+              label={t('archive.actions.copySheet')}
+              onPress={() => navigation.navigate('CopySheet', { dossierId })}
+            />
+          </View>
+        ) : (
+          <Notice message={t('archive.confirmation.documents.refused')} />
+        )}
       </Screen>
     );
   }
@@ -73,3 +75,8 @@ export function SealedScreen({ navigation, route }: RootScreenProps<'Sealed'>): 
     </SealedDossierGate>
   );
 }
+
+const styles = StyleSheet.create({
+  // Sits on the pinned buttons, but scrolls, so that a small screen keeps room for the seal.
+  copySheet: { marginTop: 'auto', marginBottom: -SPACING.xl },
+});

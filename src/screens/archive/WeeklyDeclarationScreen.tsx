@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { EmptyState } from '../../../components/EmptyState';
 import { FieldMessage } from '../../../components/FieldMessage';
 import { Heading } from '../../../components/Heading';
 import { ListRow } from '../../../components/ListRow';
@@ -53,11 +52,7 @@ export function WeeklyDeclarationScreen({ navigation }: RootScreenProps<'WeeklyD
     if (!isReady) return <ArchivePlaceholder archive={archive} />;
     if (certifications.length === 0) {
       return (
-        <EmptyState
-          icon="calendar-blank-outline"
-          title={countLabel}
-          message={t('archive.weekly.emptyMessage')}
-        />
+        <Notice icon="calendar-blank-outline" title={countLabel} message={t('archive.weekly.emptyMessage')} />
       );
     }
     return (
