@@ -53,6 +53,7 @@ footer { margin-top: auto; padding-top: ${lg}px; }
 footer a { display: flex; align-items: center; min-height: ${SIZES.touchTarget}px; color: var(--primary);
   text-underline-offset: ${xs}px; ${declareFont('secondaryStrong')} }
 main { display: flex; flex-direction: column; gap: ${md}px; padding-top: ${gutter}px; }
+p, summary { text-wrap: pretty; }
 h1 { text-wrap: balance; ${declareFont('title')} }
 h2 { margin-top: ${md}px; color: var(--muted); ${declareFont('secondaryStrong')} }
 .brand { color: var(--primary); ${declareFont('section')} }
