@@ -8,7 +8,7 @@ import { formatTimestamp } from '../../utils/format/timestamp';
 import type { SyncItem } from '../../utils/sync/syncItem';
 import { isAwaitingOriginal } from '../../utils/sync/syncQueue';
 
-export type RecordItem = Exclude<SyncItem, { kind: 'event' }>;
+type RecordItem = Exclude<SyncItem, { kind: 'event' }>;
 
 const ICONS: Record<RecordItem['kind'], IconName> = {
   profile: 'account-outline',
@@ -42,7 +42,6 @@ export function SyncItemRow({ item, onOpenSeal }: SyncItemRowProps): ReactNode {
         draft?.callTime ? t('sync.calledAt', { time: formatTimestamp(draft.callTime) }) : '',
         entry ? t('sync.sealedAt', { time: formatTimestamp(entry.sealedAt) }) : '',
         isHeldBack ? t('sync.awaitingOriginal') : '',
-        item.refusalReason ? t(`sync.refusals.${item.refusalReason}`) : '',
       ]}
       status={isSeal ? { icon: 'cellphone', label: t('sync.onlyOnThisPhone'), color } : undefined}
       onPress={isSeal ? () => onOpenSeal(item.id) : undefined}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppText } from '../../../components/AppText';
 import { EmptyState } from '../../../components/EmptyState';
 import { Notice } from '../../../components/Notice';
 import { useSyncSummary } from '../../hooks/sync/useSyncSummary';
@@ -8,7 +9,6 @@ import { SYNC_APPEARANCES } from './syncAppearance';
 
 const NOTICE_TONES = {
   sessionExpired: 'danger',
-  refused: 'danger',
   offlinePending: 'warning',
   pending: 'info',
 } as const;
@@ -18,6 +18,7 @@ export function SyncOverview(): ReactNode {
   const { t } = useTranslation();
   const { status } = useSyncSummary();
   if (status === 'restoring') return null;
+  if (status === 'refused') return <AppText color="muted">{t('sync.refusedMessage')}</AppText>;
   const { icon, color } = SYNC_APPEARANCES[status];
   const texts = { title: t(`sync.summary.${status}.title`), message: t(`sync.summary.${status}.message`) };
   if (status === 'synced' || status === 'offline')

@@ -28,16 +28,12 @@ export const sync: typeof frenchStrings = {
       message: 'Keep working: sending resumes by itself when the network returns.',
     },
     pending: { title: 'Sending', message: 'It continues by itself. You can leave this screen.' },
-    refused: {
-      title: 'The server refused an upload',
-      message: 'Nothing is erased from this phone. It is tried again at each sync.',
-    },
     sessionExpired: {
       title: 'Your session has expired',
       message: 'Sign in again. Your dossiers stay on this phone and will then be sent.',
     },
   },
-  refusedSection: 'Refused uploads',
+  refusedMessage: 'Nothing is erased from this phone. Each sync tries again.',
   pendingSection: 'Pending',
   kinds: {
     profile: 'Your profile',
@@ -56,7 +52,7 @@ export const sync: typeof frenchStrings = {
   onlyOnThisPhone: 'Exists only on this phone',
   awaitingOriginal: 'Will be sent after the original dossier',
   refusals: {
-    not_authorised: 'Your account is not allowed to save this item. Contact your administrator.',
+    not_authorised: 'Your account is not allowed to save to the server. Contact your administrator.',
     already_sealed: 'The server holds another seal for this dossier. Contact your administrator.',
     already_superseded: 'The original dossier has already been corrected from another phone.',
     original_not_published: 'The original dossier is not published yet. Sync the phone that sealed it.',
@@ -74,14 +70,17 @@ export const sync: typeof frenchStrings = {
     resume: 'Resume',
   },
   storage: {
+    learnMore: 'Learn more',
     notSaved: 'Not saved',
-    notSavedMessage: 'The phone may be full. Free some space without closing Égard.',
+    notSavedMessage:
+      'Your latest changes could not be saved: the phone may be full. They are kept while Égard stays open. Free some space, then try again. Until then, no dossier can be sealed.',
     unreadable_one: '{{count}} unreadable item',
     unreadable_other: '{{count}} unreadable items',
-    unreadableMessage: 'Égard takes the server’s copy, if it has one. Check your latest dossiers.',
+    unreadableMessage:
+      'Some data on this phone is damaged. It has been set aside, and Égard takes the server’s copy if it has one. The other dossiers are intact. Check your latest entries.',
     quarantined: 'Earlier data is unreadable',
     quarantinedMessage:
-      'This phone lost its key. Égard takes the server’s copy; whatever had not been sent is missing.',
+      'This phone lost the key that protected your dossiers. They have been set aside, and Égard takes the server’s copy. Whatever had not been sent is missing, as are the social security and ID document numbers.',
     dismiss: 'I understand',
   },
 };

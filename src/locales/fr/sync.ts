@@ -29,16 +29,12 @@ export const sync = {
       title: 'Envoi en cours',
       message: 'Il se poursuit tout seul. Vous pouvez quitter cet écran.',
     },
-    refused: {
-      title: 'Le serveur a refusé un envoi',
-      message: 'Rien n’est effacé de ce téléphone. Un nouvel essai a lieu à chaque synchronisation.',
-    },
     sessionExpired: {
       title: 'Votre session a expiré',
       message: 'Reconnectez-vous. Vos dossiers restent sur ce téléphone et seront envoyés ensuite.',
     },
   },
-  refusedSection: 'Envois refusés',
+  refusedMessage: 'Rien n’est effacé de ce téléphone. Chaque synchronisation fait un nouvel essai.',
   pendingSection: 'En attente',
   kinds: {
     profile: 'Votre profil',
@@ -58,7 +54,7 @@ export const sync = {
   awaitingOriginal: 'Partira après le dossier d’origine',
   refusals: {
     not_authorised:
-      'Votre compte n’a pas le droit d’enregistrer cet élément. Contactez votre administrateur.',
+      'Votre compte n’est pas habilité à enregistrer sur le serveur. Contactez votre administrateur.',
     already_sealed: 'Le serveur détient un autre scellé pour ce dossier. Contactez votre administrateur.',
     already_superseded: 'Le dossier d’origine a déjà été rectifié depuis un autre téléphone.',
     original_not_published:
@@ -77,14 +73,17 @@ export const sync = {
     resume: 'Reprendre',
   },
   storage: {
+    learnMore: 'En savoir plus',
     notSaved: 'Non enregistré',
-    notSavedMessage: 'Le téléphone est peut-être plein. Libérez de l’espace sans fermer Égard.',
+    notSavedMessage:
+      'Vos dernières modifications n’ont pas pu être enregistrées\u00a0: le téléphone est peut-être plein. Elles sont gardées tant qu’Égard reste ouvert. Libérez de l’espace, puis réessayez. D’ici là, aucun dossier ne peut être scellé.',
     unreadable_one: '{{count}} élément illisible',
     unreadable_other: '{{count}} éléments illisibles',
-    unreadableMessage: 'Égard reprend la copie du serveur, s’il en a une. Vérifiez vos derniers dossiers.',
+    unreadableMessage:
+      'Des données de ce téléphone sont endommagées. Elles ont été mises de côté, et Égard reprend la copie du serveur s’il en a une. Les autres dossiers sont intacts. Vérifiez vos dernières saisies.',
     quarantined: 'Anciennes données illisibles',
     quarantinedMessage:
-      'Ce téléphone a perdu leur clé. Égard reprend la copie du serveur\u00a0; ce qui n’avait pas été envoyé manque.',
+      'Ce téléphone a perdu la clé qui protégeait vos dossiers. Ils ont été mis de côté, et Égard reprend la copie du serveur. Ce qui n’avait pas encore été envoyé manque, ainsi que les numéros de sécurité sociale et de pièce d’identité.',
     dismiss: 'J’ai compris',
   },
 };

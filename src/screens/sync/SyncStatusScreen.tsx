@@ -6,7 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { RestoreProgress } from '../../components/sync/RestoreProgress';
-import { SyncItemSection } from '../../components/sync/SyncItemSection';
+import { SyncItemList } from '../../components/sync/SyncItemList';
 import { SyncOverview } from '../../components/sync/SyncOverview';
 import { useSyncNow } from '../../hooks/sync/useSyncNow';
 import { useAccountActions } from '../../hooks/useAccount';
@@ -29,8 +29,7 @@ export function SyncStatusScreen({ navigation }: RootScreenProps<'SyncStatus'>):
     >
       <RestoreProgress />
       <SyncOverview />
-      <SyncItemSection title={t('sync.refusedSection')} syncState="error" onOpenSeal={openSeal} />
-      <SyncItemSection title={t('sync.pendingSection')} syncState="pending" onOpenSeal={openSeal} />
+      <SyncItemList onOpenSeal={openSeal} />
       <Notice icon="cellphone-lock" message={t('sync.deviceOnly')} />
     </Screen>
   );

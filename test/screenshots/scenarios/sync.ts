@@ -1,0 +1,90 @@
+import type { Page } from 'playwright-core';
+
+import { adminFirestore } from '../../../dev/emulators/admin';
+import { buildCertifiedDraft, buildPreparedDraft } from '../../builders/dossiers';
+import { getButton, signInWithPassword } from '../../e2e/pages/accountPage';
+import { createDossier, getVisibleText } from '../../e2e/pages/dossierPage';
+import { openSyncStatus, waitUntilSynced } from '../../e2e/pages/syncPage';
+import { openApp, openSignedOutApp } from '../../e2e/support/openApp';
+import type { Camera } from '../camera';
+
+const RECORDS = {
+  drafts: [buildPreparedDraft({ deathCity: { name: 'Chaudes-Aigues', postcode: '15110', isListed: true } })],
+  sealedDrafts: [buildCertifiedDraft()],
+};
+
+/** Overwrites one value in the IndexedDB database that AsyncStorage uses in a browser. */
+function damageStoredValue(page: Page, databaseName: string, key: string): Promise<unknown> {
+  return page.evaluate(`new Promise((resolve) => {
+    indexedDB.open(${JSON.stringify(databaseName)}).onsuccess = ({ target }) => {
+      const transaction = target.result.transaction('entries', 'readwrite');
+      transaction.objectStore('entries').put('damaged', ${JSON.stringify(key)});
+      transaction.oncomplete = () => resolve();
+    };
+  })`);
+}
+
+export async function captureEmptyQueue({ captureScreen }: Camera): Promise<void> {
+  const { page, setDevice } = await openApp();
+  await openSyncStatus(page, 'À jour');
+  await captureScreen(page, 'sync-synced');
+  await setDevice({ isOffline: true });
+  await captureScreen(page, 'sync-offline');
+}
+
+export async function captureQueue({ captureScreen }: Camera): Promise<void> {
+  const { page, setDevice, account } = await openApp({ ...RECORDS, device: { isOffline: true } });
+  await openSyncStatus(page, 'Hors ligne');
+  await captureScreen(page, 'sync-pending');
+
+  await adminFirestore.doc(`roles/${account.authUid}`).delete();
+  await setDevice({ isOffline: false });
+  await getVisibleText(page, /^En attente$/).waitFor({ state: 'hidden' });
+  await captureScreen(page, 'sync-refused');
+  await getButton(page, 'Retour').click();
+  await captureScreen(page, 'home-refused');
+}
+
+export async function captureStorageFaults({ captureScreen }: Camera): Promise<void> {
+  const { page, setDevice, reload, account, drafts } = await openApp(RECORDS);
+  const databaseName = `egard.account.${account.authUid}.0`;
+  await waitUntilSynced(page);
+  await damageStoredValue(page, databaseName, `dossier/${drafts[0]?.id}`);
+  await reload();
+  await waitUntilSynced(page);
+  await captureScreen(page, 'storage-unreadable');
+
+  await page.evaluate(`localStorage.removeItem('preview-secure-store.${databaseName}')`);
+  await reload();
+  await waitUntilSynced(page);
+  await captureScreen(page, 'storage-quarantined');
+
+  await getButton(page, /En savoir plus$/).click();
+  await captureScreen(page, 'storage-quarantined-explanation');
+
+  await getButton(page, 'J’ai compris').click();
+  await setDevice({ isDiskFull: true });
+  await createDossier(page);
+  await captureScreen(page, 'storage-not-saved');
+  await getButton(page, /En savoir plus$/).click();
+  await captureScreen(page, 'storage-not-saved-explanation');
+}
+
+export async function captureRestore({ captureScreen }: Camera): Promise<void> {
+  const { account } = await openApp({ ...RECORDS, sealedDrafts: Array(30).fill(buildCertifiedDraft()) });
+  const { page } = await openSignedOutApp();
+  // The query of the second page of seals gets no answer until the first capture is done.
+  const secondPageRoute = new Promise<{ abort(): Promise<void> }>((resolve) => {
+    void page.route(/:runQuery/, (route) =>
+      route.request().postData()?.includes('startAt') ? resolve(route) : route.continue(),
+    );
+  });
+  await signInWithPassword(page, account);
+  await getVisibleText(page, '25 sur 30').waitFor();
+  await captureScreen(page, 'restore-running');
+
+  await (await secondPageRoute).abort();
+  await page.route(/:runQuery/, (route) => route.abort());
+  await getVisibleText(page, 'Restauration interrompue').waitFor();
+  await captureScreen(page, 'restore-interrupted');
+}
