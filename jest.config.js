@@ -28,6 +28,8 @@ function buildPhoneProject(platform) {
     ...commonOptions,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // Added to the preset's transforms, which skip the .mjs file that Firebase imports.
+    transform: { '\\.mjs$': '<rootDir>/test/setup/transformWithEsbuild.js' },
     testMatch: ['<rootDir>/{components,src}/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/setup/mockNativeViews.js'],
   };
