@@ -13,8 +13,8 @@ test(
 
     const outcomes = await Promise.all(
       seals.map(async (seal) => {
-        const { result } = await callPublishSeal(nurse, seal);
-        return { ...result, status: (await fetchSealAnswer(seal.url)).status };
+        const { result, error } = await callPublishSeal(nurse, seal);
+        return { ...result, error, status: (await fetchSealAnswer(seal.url)).status };
       }),
     );
 

@@ -3,6 +3,7 @@ import type { Credentials, EmulatorAccount } from '../../../dev/emulators/create
 import { getRefusalReason, type RefusalReason } from '../../../src/utils/server/contracts';
 import { SERVER_REGION } from '../../../src/utils/serverRegion';
 import { createAccount } from '../accounts';
+import { fetchJson } from './fetchJson';
 
 export interface Caller {
   idToken?: string;
@@ -21,13 +22,12 @@ export interface FunctionReply<Result> {
   refusalReason: RefusalReason | null;
 }
 
-async function postJson(url: string, body: object, headers: Record<string, string> = {}) {
-  const response = await fetch(url, {
+function postJson(url: string, body: object, headers: Record<string, string> = {}) {
+  return fetchJson(url, {
     method: 'POST',
     headers: { 'content-type': 'application/json', ...headers },
     body: JSON.stringify(body),
   });
-  return response.json();
 }
 
 /** Calls a function over the callable protocol and returns its reply, refusal or not. */

@@ -12,6 +12,7 @@ import type { Seal } from '../../../src/utils/seal/seal';
 import type { PublishSealRequest, PublishSealResponse } from '../../../src/utils/server/contracts';
 import { buildCertifiedDraft, buildSeal, SEALED_AT } from '../../builders/dossiers';
 import { callFunction, type FunctionReply, type SignedInAccount } from './callFunction';
+import { fetchJson } from './fetchJson';
 
 export interface OwnSeal extends Seal {
   dossierId: string;
@@ -71,7 +72,6 @@ export async function alterStoredSurname(seal: OwnSeal): Promise<string> {
   return sealedContent;
 }
 
-export async function fetchSealAnswer(url: string): Promise<{ status?: string }> {
-  const response = await fetch(url, { headers: { accept: 'application/json' } });
-  return response.json();
+export function fetchSealAnswer(url: string): Promise<{ status?: string }> {
+  return fetchJson(url, { headers: { accept: 'application/json' } });
 }
