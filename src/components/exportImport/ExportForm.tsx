@@ -74,6 +74,20 @@ export function ExportForm({ header, input, failure, onChange, onSubmit }: Expor
       {!archive.isComplete && (
         <Notice tone="warning" title={t('export.incompleteTitle')} message={t('export.incompleteMessage')} />
       )}
+      <Card>
+        <ListRow
+          icon="key-outline"
+          title={t('export.unrecoverableTitle')}
+          titleVariant="bodyStrong"
+          lines={[t('export.unrecoverableMessage')]}
+        />
+        <ListRow
+          icon="cellphone-lock"
+          title={t('export.identifiersTitle')}
+          titleVariant="bodyStrong"
+          lines={[t('export.identifiersMessage')]}
+        />
+      </Card>
       <PasswordField
         ref={passphraseRef}
         label={t('passphrase')}
@@ -90,23 +104,8 @@ export function ExportForm({ header, input, failure, onChange, onSubmit }: Expor
         value={input.confirmation}
         onChangeText={(confirmation) => onChange({ ...input, confirmation })}
         error={showsErrors && isMismatched ? t('export.passphraseMismatch') : undefined}
-        // Not "go": closing the keyboard uncovers the two warnings below.
-        returnKeyType="done"
+        onSubmitEditing={handleSubmit}
       />
-      <Card>
-        <ListRow
-          icon="key-outline"
-          title={t('export.unrecoverableTitle')}
-          titleVariant="bodyStrong"
-          lines={[t('export.unrecoverableMessage')]}
-        />
-        <ListRow
-          icon="cellphone-lock"
-          title={t('export.identifiersTitle')}
-          titleVariant="bodyStrong"
-          lines={[t('export.identifiersMessage')]}
-        />
-      </Card>
     </Screen>
   );
 }

@@ -16,7 +16,7 @@ export const exportImport = {
     passphraseMismatch: 'Les deux phrases ne sont pas identiques.',
     unrecoverableTitle: 'La phrase secrète est irrécupérable',
     unrecoverableMessage: 'Notez-la en lieu sûr. Sans elle, personne ne peut ouvrir le fichier.',
-    identifiersTitle: 'Les identifiants ne sont pas exportés',
+    identifiersTitle: 'Numéros d’identité exclus',
     identifiersMessage:
       'Les numéros de sécurité sociale et de pièce d’identité restent sur ce téléphone, et sont perdus avec lui.',
     incompleteTitle: 'La restauration n’est pas terminée',
@@ -46,7 +46,7 @@ export const exportImport = {
     attestations: 'Attestations',
     saveTitle: 'Il reste à l’enregistrer',
     saveMessage:
-      'Placez le fichier hors de ce téléphone. Il sera effacé d’ici quand vous quitterez cet écran.',
+      'Placez le fichier hors de ce téléphone. L’application l’efface dès que vous quittez cet écran.',
     checkTitle: 'Vérifiez que le fichier est arrivé',
     checkMessage: 'Conservez-le à un autre endroit que sa phrase secrète.',
     partialTitle: 'Cet export est incomplet',
@@ -140,7 +140,7 @@ export const exportImport = {
     nothingAddedTitle: 'Rien à ajouter',
     addedSeals: 'Dossiers scellés ajoutés',
     addedDrafts: 'Dossiers en cours ajoutés',
-    skipped: 'Déjà présents ou supprimés depuis',
+    skipped: 'Déjà présents ou supprimés',
     publication: 'Un scellé qui n’avait jamais été publié le sera dès que le réseau le permet.',
     alteredTitle_one: '{{count}} dossier écarté',
     alteredTitle_other: '{{count}} dossiers écartés',

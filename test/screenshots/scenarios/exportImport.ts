@@ -15,7 +15,7 @@ import {
   FIRST_ENTRY_NAME,
   flipLastBit,
 } from '../../builders/exports';
-import { getButton, waitForHeading } from '../../e2e/pages/accountPage';
+import { getButton, signInWithPassword, waitForHeading } from '../../e2e/pages/accountPage';
 import {
   openExport,
   openImport,
@@ -24,7 +24,7 @@ import {
   startExport,
   startImport,
 } from '../../e2e/pages/exportImportPage';
-import { openApp } from '../../e2e/support/openApp';
+import { openApp, openSignedOutApp } from '../../e2e/support/openApp';
 import { nodeKeyDerivation } from '../../fakes/device/nodeKeyDerivation';
 import type { Camera } from '../camera';
 
@@ -75,7 +75,6 @@ export async function captureExportFailures({ captureScreen }: Camera): Promise<
   const device = { isOffline: true, isPrinterFailing: true };
   const { page, setDevice } = await openApp({ device, sealedDrafts: [buildCertifiedDraft()] });
   await openExport(page);
-  await captureScreen(page, 'export-restore-incomplete');
   await setDevice({ isDiskFull: true });
   await startExport(page);
   await page.getByText('L’export n’a pas pu être créé').waitFor();
@@ -84,6 +83,17 @@ export async function captureExportFailures({ captureScreen }: Camera): Promise<
   await startExport(page);
   await waitForHeading(page, 'Export prêt');
   await captureScreen(page, 'export-partial');
+}
+
+export async function captureExportDuringRestore({ captureScreen }: Camera): Promise<void> {
+  const { account } = await openApp({ sealedDrafts: [buildCertifiedDraft()] });
+  const { page } = await openSignedOutApp();
+  // The profile is fetched by id and arrives; the queries of the dossiers fail.
+  await page.route(/:runQuery/, (route) => route.abort());
+  await signInWithPassword(page, account);
+  await openExport(page);
+  await getButton(page, 'Exporter quand même').waitFor();
+  await captureScreen(page, 'export-restore-incomplete');
 }
 
 export async function captureImport({ captureScreen }: Camera): Promise<void> {
