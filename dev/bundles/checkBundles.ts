@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseEnv } from 'node:util';
@@ -18,11 +18,12 @@ function exportBundles(): void {
   const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
   // Without bytecode, the strings of a bundle can be searched.
   const args = [EXPO_CLI_PATH, 'export', ...platformArgs, '--no-bytecode', '--source-maps'];
-  execFileSync(process.execPath, [...args, '--output-dir', OUTPUT_DIRECTORY], {
+  const { status } = spawnSync(process.execPath, [...args, '--output-dir', OUTPUT_DIRECTORY], {
     cwd: REPOSITORY_ROOT,
     env: { ...placeholderSettings, ...process.env, ...EXPO_ENVIRONMENT },
     stdio: 'inherit',
   });
+  if (status !== 0) throw new SetupError(`expo export exited with code ${status}.`);
 }
 
 function checkPlatform(platform: string): void {
