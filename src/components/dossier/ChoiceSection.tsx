@@ -9,6 +9,7 @@ interface ChoiceSectionProps<Value> {
   getLabel(value: Value): string;
   value: Value | null;
   onChange(value: Value): void;
+  isGrid?: boolean;
 }
 
 /** A titled single choice among stored values. Children follow the options. */
@@ -18,12 +19,13 @@ export function ChoiceSection<Value>({
   getLabel,
   value,
   onChange,
+  isGrid,
   children,
 }: PropsWithChildren<ChoiceSectionProps<Value>>): ReactNode {
   const options = values.map((option) => ({ value: option, label: getLabel(option) }));
   return (
     <Section title={title}>
-      <ChoiceChips label={title} options={options} value={value} onChange={onChange} />
+      <ChoiceChips label={title} options={options} value={value} onChange={onChange} isGrid={isGrid} />
       {children}
     </Section>
   );

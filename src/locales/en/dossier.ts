@@ -27,7 +27,7 @@ export const dossier: typeof frenchStrings = {
   },
   menu: {
     title: 'Dossier options',
-    obstacle: 'Record a forensic obstacle',
+    obstacle: 'Forensic obstacle',
     summary: 'View summary',
     close: 'Save and close',
     delete: 'Delete draft',
@@ -73,6 +73,7 @@ export const dossier: typeof frenchStrings = {
     },
   },
   position: {
+    section: 'Place of the intervention',
     label: 'Position',
     searching: 'Searching…',
     recorded: 'Recorded',

@@ -25,7 +25,7 @@ export const dossier = {
   },
   menu: {
     title: 'Options du dossier',
-    obstacle: 'Signaler un obstacle médico-légal',
+    obstacle: 'Obstacle médico-légal',
     summary: 'Voir le récapitulatif',
     close: 'Enregistrer et fermer',
     delete: 'Supprimer le brouillon',
@@ -72,6 +72,7 @@ export const dossier = {
     },
   },
   position: {
+    section: 'Lieu de l’intervention',
     label: 'Position',
     searching: 'Recherche en cours…',
     recorded: 'Enregistrée',
@@ -234,9 +235,9 @@ export const dossier = {
     changeDecision: 'Revoir ma décision',
     alert: 'Prévenir',
     advice: {
-      out_of_scope: 'Contactez un médecin ou le SAMU (15).',
+      out_of_scope: 'Contactez un médecin ou le SAMU\u00a0(15).',
       forensic_obstacle:
-        'Contactez un médecin ou le SAMU (15). Il est d’usage de prévenir aussi la police (17).',
+        'Contactez un médecin ou le SAMU\u00a0(15). Il est d’usage de prévenir aussi la police\u00a0(17).',
     },
     toSeal: 'Pour sceller',
   },

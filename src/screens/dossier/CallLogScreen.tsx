@@ -41,6 +41,7 @@ export function CallLogScreen({ navigation, route }: RootScreenProps<'CallLog'>)
       }
     >
       <ChoiceChips
+        isGrid
         label={t('dossier.calls.title')}
         options={CALL_RECIPIENTS.map((value) => ({ value, label: t(`domain.callRecipients.${value}`) }))}
         value={values.callRecipient}

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { ConfirmSheet } from '../../../components/ConfirmSheet';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { useDraft } from '../../hooks/dossier/useDraft';
-import { useAccountActions } from '../../hooks/useAccount';
 import type { Phase } from '../../utils/dossier/schema';
 import { canRecordObstacle } from '../../utils/dossier/steps';
+import { DeleteDraftSheet } from './DeleteDraftSheet';
 import { closeDraft } from './openDraft';
 import { useDraftNavigation } from './useDraftNavigation';
 
@@ -19,18 +18,12 @@ export function DraftMenu({ dossierId, phase }: { dossierId: string; phase: Phas
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { showStep } = useDraftNavigation(dossierId);
-  const { deleteDraft } = useAccountActions();
   const isObstacleOffered = useDraft(dossierId, ({ dossier }) => canRecordObstacle(dossier));
   const [openSheet, setOpenSheet] = useState<'menu' | 'deletion' | null>(null);
 
   function runAction(action: () => void): void {
     setOpenSheet(null);
     action();
-  }
-
-  function confirmDeletion(): void {
-    closeDraft(navigation);
-    deleteDraft(dossierId);
   }
 
   return (
@@ -70,14 +63,7 @@ export function DraftMenu({ dossierId, phase }: { dossierId: string; phase: Phas
         </Sheet>
       )}
       {openSheet === 'deletion' && (
-        <ConfirmSheet
-          isDestructive
-          title={t('dossier.menu.deleteTitle')}
-          message={t('dossier.menu.deleteMessage')}
-          confirmLabel={t('dossier.menu.deleteConfirm')}
-          onConfirm={() => runAction(confirmDeletion)}
-          onCancel={() => setOpenSheet(null)}
-        />
+        <DeleteDraftSheet dossierId={dossierId} onClose={() => setOpenSheet(null)} />
       )}
     </>
   );

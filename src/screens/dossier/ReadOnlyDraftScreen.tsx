@@ -1,14 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { DossierSections } from '../../components/dossier/DossierSections';
 import { useDraft } from '../../hooks/dossier/useDraft';
 import { useDraftCopy } from '../../hooks/dossier/useDraftCopy';
+import { DeleteDraftSheet } from './DeleteDraftSheet';
 import { closeDraft, openDraft } from './openDraft';
 
 interface ReadOnlyDraftScreenProps {
@@ -21,10 +23,25 @@ export function ReadOnlyDraftScreen({ dossierId, access }: ReadOnlyDraftScreenPr
   const navigation = useNavigation();
   const dossier = useDraft(dossierId, (record) => record.dossier);
   const { localCopy, createCopy } = useDraftCopy(dossier);
+  const [isDeletionPending, setIsDeletionPending] = useState(false);
   const isOtherDevice = access === 'other_device';
   return (
     <Screen
-      header={<ScreenHeader onBack={() => closeDraft(navigation)} label={t('dossier.readOnly.stage')} />}
+      header={
+        <ScreenHeader
+          onBack={() => closeDraft(navigation)}
+          label={t('dossier.readOnly.stage')}
+          trailing={
+            isOtherDevice && (
+              <IconButton
+                icon="trash-can-outline"
+                label={t('dossier.menu.delete')}
+                onPress={() => setIsDeletionPending(true)}
+              />
+            )
+          }
+        />
+      }
       title={t('dossier.readOnly.title')}
       footer={
         isOtherDevice && (
@@ -50,6 +67,9 @@ export function ReadOnlyDraftScreen({ dossierId, access }: ReadOnlyDraftScreenPr
         />
       )}
       <DossierSections dossier={dossier} />
+      {isDeletionPending && (
+        <DeleteDraftSheet dossierId={dossierId} onClose={() => setIsDeletionPending(false)} />
+      )}
     </Screen>
   );
 }

@@ -27,7 +27,10 @@ export function removeCall(dossier: DraftDossier, callId: string, now: string): 
 export function saveCall(dossier: DraftDossier, callLog: CallLog, now: string): DraftDossier {
   const storedCall = findCall(dossier, callLog.id);
   if (storedCall === undefined && !canLogCall(dossier)) return dossier;
-  const callLogs = [...dossier.callLogs.filter(({ id }) => id !== callLog.id), callLog].sort(
+  const unsortedCalls = storedCall
+    ? dossier.callLogs.map((call) => (call === storedCall ? callLog : call))
+    : [...dossier.callLogs, callLog];
+  const callLogs = unsortedCalls.sort(
     (first, second) => Date.parse(first.calledAt) - Date.parse(second.calledAt),
   );
   if (storedCall?.callRecipient === callLog.callRecipient) return { ...dossier, callLogs };

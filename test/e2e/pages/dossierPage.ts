@@ -3,6 +3,7 @@ import type { Locator, Page } from 'playwright-core';
 import { domain } from '../../../src/locales/fr/domain';
 import { CONDITION_KEYS, type ConditionKey, type Outcome } from '../../../src/utils/seal/v1/dossier';
 import { getButton, waitForHeading } from './accountPage';
+import { confirmSeal, openSealConfirmation } from './sealPage';
 
 const OUTCOME_OPTIONS: Record<Outcome, RegExp> = {
   certified: /^Certifier le décès/,
@@ -149,9 +150,8 @@ export async function requestSeal(page: Page): Promise<void> {
 
 /** Goes from the summary to the sealed screen. */
 export async function sealDossier(page: Page): Promise<void> {
-  await requestSeal(page);
-  await getButton(page, 'Sceller définitivement').click();
-  await waitForHeading(page, 'Dossier scellé');
+  await openSealConfirmation(page);
+  await confirmSeal(page);
 }
 
 /** Goes from Home to the summary of a complete certification. `enterIdentity` replaces the typed identity. */

@@ -7,14 +7,25 @@ import {
   buildDeceased,
   buildDraftRecord,
   buildExaminedDraft,
+  SEALED_AT,
 } from '../../builders/dossiers';
 import { getButton, waitForHeading } from '../../e2e/pages/accountPage';
 import * as dossierPage from '../../e2e/pages/dossierPage';
-import { openApp } from '../../e2e/support/openApp';
+import { openApp, type SignedInApp } from '../../e2e/support/openApp';
 import { createAccount } from '../../support/accounts';
 import type { Camera } from '../camera';
 
 const { continueToNextStep, getTextField, getVisibleText, openDraft, selectOption } = dossierPage;
+
+async function openOtherDeviceDraft(): Promise<{ app: SignedInApp; dossierId: string }> {
+  const account = await createAccount();
+  const dossier = buildCertifiedDraft({ id: randomUUID(), authUid: account.authUid });
+  await adminFirestore.doc(`dossiers/${dossier.id}`).set(dossier);
+  const app = await openApp({ account });
+  await openDraft(app.page);
+  await waitForHeading(app.page, 'Brouillon');
+  return { app, dossierId: dossier.id };
+}
 
 export async function captureCertification({ captureScreen }: Camera): Promise<void> {
   const { page } = await openApp();
@@ -91,7 +102,7 @@ export async function captureLateObstacle({ captureScreen }: Camera): Promise<vo
   await openDraft(page);
   await getButton(page, 'Options du dossier').click();
   await captureScreen(page, 'draft-menu');
-  await getButton(page, 'Signaler un obstacle médico-légal').click();
+  await getButton(page, 'Obstacle médico-légal').click();
   await getButton(page, 'Enregistrer le refus').click();
   await captureScreen(page, 'obstacle');
   await dossierPage.recordObstacle(page, 'Plaie du cuir chevelu, chute non expliquée.');
@@ -114,6 +125,22 @@ export async function captureSummaryProblems({ captureScreen }: Camera): Promise
   await captureScreen(page, 'summary-seal-blocked');
   await page.getByRole('dialog').getByRole('button', { name: 'Déclaration du certificat' }).click();
   await captureScreen(page, 'declaration-withdrawn');
+}
+
+export async function captureCorrection({ captureScreen }: Camera): Promise<void> {
+  const dossier = buildCertifiedDraft({ supersededToken: 'A'.repeat(22), supersededSealedAt: SEALED_AT });
+  const { page } = await openApp({ drafts: [dossier] });
+  await openDraft(page);
+  await captureScreen(page, 'summary-correction');
+}
+
+export async function captureDeletedDraft({ captureScreen }: Camera): Promise<void> {
+  const { app, dossierId } = await openOtherDeviceDraft();
+  await app.setDevice({ isOffline: true });
+  await adminFirestore.doc(`dossiers/${dossierId}`).delete();
+  await app.setDevice({ isOffline: false });
+  await waitForHeading(app.page, 'Ce brouillon n’est plus ouvert');
+  await captureScreen(app.page, 'draft-gone');
 }
 
 export async function capturePendingDictation({ captureScreen }: Camera): Promise<void> {
@@ -163,14 +190,9 @@ export async function capturePositionStates({ captureScreen }: Camera): Promise<
 }
 
 export async function captureReadOnlyDraft({ captureScreen }: Camera): Promise<void> {
-  const account = await createAccount();
-  const dossier = buildCertifiedDraft({ id: randomUUID(), authUid: account.authUid });
-  await adminFirestore.doc(`dossiers/${dossier.id}`).set(dossier);
-  const app = await openApp({ account });
-  await openDraft(app.page);
-  await waitForHeading(app.page, 'Brouillon');
+  const { app } = await openOtherDeviceDraft();
   await captureScreen(app.page, 'draft-other-device');
-  await adminFirestore.doc(`roles/${account.authUid}`).delete();
+  await adminFirestore.doc(`roles/${app.account.authUid}`).delete();
   await app.reload();
   await openDraft(app.page);
   await getVisibleText(app.page, 'Ce brouillon est conservé').waitFor();

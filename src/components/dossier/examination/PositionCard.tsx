@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '../../../../components/Card';
 import { FieldMessage } from '../../../../components/FieldMessage';
 import { Notice } from '../../../../components/Notice';
+import { Section } from '../../../../components/Section';
 import { ValueRow } from '../../../../components/ValueRow';
 import { useOpenSettings } from '../../../hooks/capture/useOpenSettings';
 import { useDraft } from '../../../hooks/dossier/useDraft';
@@ -20,7 +21,7 @@ export function PositionCard({ dossierId }: { dossierId: string }): ReactNode {
   const isSearching = requestStatus === 'searching';
   const canRetry = canRecord && !isSearching;
   return (
-    <>
+    <Section title={t('dossier.position.section')}>
       <Card>
         <ValueRow
           label={t('dossier.position.label')}
@@ -37,6 +38,6 @@ export function PositionCard({ dossierId }: { dossierId: string }): ReactNode {
           action={{ label: t('common.openSettings'), onPress: () => void openSettings() }}
         />
       )}
-    </>
+    </Section>
   );
 }

@@ -52,6 +52,7 @@ export function DatingSection({ dossierId }: { dossierId: string }): ReactNode {
   const updateDossier = useUpdateDossier(dossierId);
   return (
     <ChoiceSection
+      isGrid
       title={t('dossier.examination.dating')}
       values={DATING_CHOICES}
       getLabel={(value) => t(`domain.datingChoices.${value}`)}

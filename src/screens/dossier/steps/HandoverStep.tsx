@@ -51,6 +51,7 @@ export function HandoverStep(step: StepProps): ReactNode {
         </Card>
       </Section>
       <ChoiceSection
+        isGrid
         title={t('dossier.handover.funeral')}
         values={listFuneralContactRoles(values.locationType)}
         getLabel={(role) => t(`domain.funeralContactRoles.${role}`)}
