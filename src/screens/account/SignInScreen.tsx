@@ -37,6 +37,13 @@ export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): React
         <>
           <AuthFailureNotice reason={form.failureReason} />
           <Button
+            variant="secondary"
+            icon="email-outline"
+            label={t('account.signIn.requestCode')}
+            isBusy={form.pendingName === 'sign_in_code'}
+            onPress={() => form.requestCode('sign_in_code')}
+          />
+          <Button
             label={t('account.signIn.submit')}
             isBusy={form.pendingName === 'password'}
             onPress={form.submitPassword}
@@ -82,15 +89,6 @@ export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): React
           onPress={() => form.requestCode('reset_code')}
         />
       </View>
-      <View style={styles.codeButton}>
-        <Button
-          variant="secondary"
-          icon="email-outline"
-          label={t('account.signIn.requestCode')}
-          isBusy={form.pendingName === 'sign_in_code'}
-          onPress={() => form.requestCode('sign_in_code')}
-        />
-      </View>
     </Screen>
   );
 }
@@ -98,7 +96,5 @@ export function SignInScreen({ expiredEmail }: { expiredEmail?: string }): React
 const styles = StyleSheet.create({
   brand: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xs, paddingBottom: SPACING.sm },
   forgotPassword: { alignItems: 'flex-end', marginTop: -SPACING.sm, marginRight: -SPACING.md },
-  // Sits next to the pinned button, but scrolls, so that the open keyboard leaves room for the fields.
-  codeButton: { marginBottom: -SPACING.xl },
   centered: { textAlign: 'center' },
 });

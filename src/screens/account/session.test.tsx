@@ -122,3 +122,14 @@ test('a revoked role is remembered offline', async () => {
 
   expect(screen.getByText('Read only')).toBeOnTheScreen();
 });
+
+test('a nurse without the role still reaches her records on a new phone', async () => {
+  const { services } = await renderApp({ isSignedIn: false });
+  services.auth.addAccount({ ...FAKE_ACCOUNT, hasRole: false });
+  services.backend.documents.nurses.set(AUTH_UID, buildNurse());
+
+  await submitPassword(FAKE_ACCOUNT);
+  await openProfile();
+
+  expect(screen.getByRole('button', { name: 'Export your dossiers' })).toBeOnTheScreen();
+});
