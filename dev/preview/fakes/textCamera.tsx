@@ -43,7 +43,7 @@ const CONTROL_STYLE: CSSProperties = {
 function FakeTextCamera({ isTorchOn, onText }: TextCameraProps): ReactNode {
   return (
     <div lang="en" style={{ ...PANEL_STYLE, background: isTorchOn ? DARK_COLORS.divider : undefined }}>
-      <strong style={{ gridColumn: '1 / -1' }}>Preview: fake camera, made-up specimens</strong>
+      <strong style={{ gridColumn: '1 / -1' }}>Fake camera, made-up IDs</strong>
       {Object.entries(SPECIMENS).map(([name, text]) => (
         <button key={name} style={CONTROL_STYLE} onClick={() => onText(text)}>
           {name}

@@ -20,6 +20,9 @@ interface CommuneFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 
   asksPostcode?: boolean;
 }
 
+/** The postcode shown after a picked name, or what an edit leaves of it. */
+const POSTCODE_SUFFIX = / \(\d*\)?$/;
+
 /** Digits alone are a search by postcode, and must never print as the name of a commune. */
 function convertTextToName(text: string): string {
   return /^[\d\s]*$/.test(text) ? '' : text;
@@ -38,6 +41,8 @@ export function CommuneField({
   const { t } = useTranslation();
   const [typedText, setTypedText] = useState<string | null>(null);
   const [pickedCommune, setPickedCommune] = useState<Commune | null>(null);
+  // Keeps the postcode input open once it holds a value.
+  const [isPostcodeEdited, setIsPostcodeEdited] = useState(false);
   const [isFocused, setIsFocused] = useState(false);
   useKeyboardClearance(isFocused);
 
@@ -47,12 +52,11 @@ export function CommuneField({
   const isFreeText = !value.isListed && value.name !== '';
   const postcodes = value.isListed && pickedCommune?.name === value.name ? pickedCommune.postcodes : [];
   const lacksPostcode = value.isListed && value.postcode === '';
-  // The input stays while its postcode is being typed.
-  const [isPostcodeEdited, setIsPostcodeEdited] = useState(false);
   const hasPostcodeInput = asksPostcode && !isSearching && (isFreeText || lacksPostcode || isPostcodeEdited);
-  const showsPostcode = asksPostcode && !hasPostcodeInput && !isFocused;
+  const showsPostcode = asksPostcode && !hasPostcodeInput;
 
-  function handleChangeText(text: string): void {
+  function handleChangeText(editedText: string): void {
+    const text = value.isListed ? editedText.replace(POSTCODE_SUFFIX, '') : editedText;
     setTypedText(text);
     setIsPostcodeEdited(false);
     onChange({ name: convertTextToName(text), postcode: '', isListed: false });

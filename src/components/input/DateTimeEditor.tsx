@@ -9,7 +9,6 @@ import { useKeyboardClearance } from '../../../components/keyboardClearance';
 import { SPACING } from '../../../components/theme/tokens';
 import { useDateTimeEditor } from '../../hooks/input/useDateTimeEditor';
 import { formatBirthDate } from '../../utils/format/birthDate';
-import { parseEventDate } from '../../utils/parse/dateTime';
 import { parseTimeOfDay } from '../../utils/parse/timeOfDay';
 import { ParsedField } from './ParsedField';
 
@@ -64,7 +63,7 @@ export function DateTimeEditor({ value, onChange, onClear, onClose }: DateTimeEd
             keyboardType="number-pad"
             selectTextOnFocus
             value={editor.date}
-            parse={(text) => parseEventDate(text, editor.currentDate)}
+            parse={editor.parseDate}
             format={formatBirthDate}
             onChange={(date) => editor.updateEntry({ date })}
             onNext={() => timeInputRef.current?.focus()}

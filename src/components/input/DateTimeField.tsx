@@ -35,9 +35,10 @@ export function DateTimeField({
 }: DateTimeFieldProps): ReactNode {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const visibleLabel = isPrefilled ? t('input.dateTime.prefilledLabel', { label }) : label;
+  const hasPrefilledValue = isPrefilled && value !== null;
+  const visibleLabel = hasPrefilledValue ? t('input.dateTime.prefilledLabel', { label }) : label;
   const valueText = value === null ? t('common.notRecorded') : formatTimestamp(value);
-  const canConfirm = isPrefilled && !isEditing;
+  const canConfirm = hasPrefilledValue && !isEditing;
 
   return (
     <Card borderColor={isEditing ? 'primary' : 'divider'}>

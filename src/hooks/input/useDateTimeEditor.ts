@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import type { LocaleKey } from '../../locales/createI18n';
 import { formatTimeOfDay, getIsoDate } from '../../utils/format/timestamp';
-import { getPreviousDate, resolveLocalTime } from '../../utils/parse/dateTime';
+import { getPreviousDate, parseEventDate, resolveLocalTime } from '../../utils/parse/dateTime';
 import type { ParseResult } from '../../utils/parse/parseResult';
 
 interface DateTimeEntry {
@@ -20,6 +20,7 @@ interface DateTimeEditor extends DateTimeEntry {
   timestamp: string | null;
   errorKey: LocaleKey | null;
   isRepeatedHour: boolean;
+  parseDate(text: string): ParseResult<string>;
   updateEntry(change: Partial<DateTimeEntry>): void;
 }
 
@@ -68,6 +69,8 @@ export function useDateTimeEditor(
     timestamp: selectTimestamp(result, entry.occurrenceIndex),
     errorKey: result && !result.ok ? result.errorKey : null,
     isRepeatedHour: result?.ok === true && result.value.length > 1,
+    // Midnight can pass between two renders.
+    parseDate: (text) => parseEventDate(text, getIsoDate(clock.getTimestamp())),
     updateEntry,
   };
 }

@@ -8,7 +8,7 @@ export const capture: typeof frenchStrings = {
   },
   scan: {
     header: 'ID document',
-    title: 'Frame the document',
+    title: 'Scan the document',
     privacy: 'It is read on this phone. The photo is not kept or sent.',
     requesting: 'Opening the camera…',
     turnTorchOn: 'Turn the torch on',

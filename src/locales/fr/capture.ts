@@ -6,7 +6,7 @@ export const capture = {
   },
   scan: {
     header: 'Pièce d’identité',
-    title: 'Cadrez la pièce',
+    title: 'Scanner la pièce',
     privacy: 'La lecture se fait sur ce téléphone. La photo n’est ni conservée ni envoyée.',
     requesting: 'Ouverture de l’appareil photo…',
     turnTorchOn: 'Allumer la lampe',

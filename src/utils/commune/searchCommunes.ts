@@ -15,6 +15,7 @@ export interface Commune extends CommuneEntry {
 }
 
 const MAX_PARTIAL_MATCH_COUNT = 5;
+const RARE_KEY_LINE_COUNT = 100;
 /** A department number, or all or the start of a postcode. */
 const POSTCODE_DIGITS = /\b\d\d ?\d{0,3}\b/;
 
@@ -24,7 +25,7 @@ function loadCommuneIndex(): NonNullable<typeof communeIndex> {
   if (!communeIndex) {
     // Required here so that the 35,000 communes are evaluated on first use, not at start-up.
     const { lines, departmentNames }: CommuneAsset = require('../../../assets/communes.json');
-    communeIndex = { text: `\n${lines.join('\n')}\n`, departmentNames };
+    communeIndex = { text: joinLines(lines), departmentNames };
   }
   return communeIndex;
 }
@@ -40,17 +41,22 @@ function findLines(text: string, pattern: string, maxCount = Infinity): string[]
   return lines;
 }
 
+function joinLines(lines: string[]): string {
+  return `\n${lines.join('\n')}\n`;
+}
+
 /** Every exact match, so that no homonym is hidden, then a few names that start with or contain the query. */
-function findLinesByName(text: string, name: string): string[] {
-  // "st" can also be the start of Strasbourg.
-  const keys = [...new Set([normalizeCommuneName(name), name].map(removeSpaces))];
-  const exactLines = keys.flatMap((key) => findLines(text, KEY_DELIMITER + key + KEY_DELIMITER));
-  const maxCount = exactLines.length + MAX_PARTIAL_MATCH_COUNT;
-  const partialLines = [...keys.map((key) => KEY_DELIMITER + key), ...keys].flatMap((pattern) =>
-    findLines(text, pattern, maxCount),
-  );
+function findLinesByName(fullText: string, name: string): string[] {
+  // Alone, "st" is also the start of Strasbourg.
+  const key = removeSpaces(/^ste?$/.test(name) ? name : normalizeCommuneName(name));
+  // A rare key is scanned for once: the ranking below then runs on its few lines.
+  const containingLines = findLines(fullText, key, RARE_KEY_LINE_COUNT);
+  const text = containingLines.length < RARE_KEY_LINE_COUNT ? joinLines(containingLines) : fullText;
+
+  const exactLines = findLines(text, KEY_DELIMITER + key + KEY_DELIMITER);
   const resultCount = Math.max(exactLines.length + 1, MAX_PARTIAL_MATCH_COUNT);
-  return [...new Set([...exactLines, ...partialLines])].slice(0, resultCount);
+  const prefixLines = findLines(text, KEY_DELIMITER + key, resultCount);
+  return [...new Set([...exactLines, ...prefixLines, ...containingLines])].slice(0, resultCount);
 }
 
 function findMatchingLines(text: string, name: string, digits: string): string[] {
@@ -59,7 +65,7 @@ function findMatchingLines(text: string, name: string, digits: string): string[]
   if (name === '')
     return findLines(text, postcodePattern, digits.length === 5 ? Infinity : MAX_PARTIAL_MATCH_COUNT);
 
-  const localLines = findLinesByName(`\n${findLines(text, postcodePattern).join('\n')}\n`, name);
+  const localLines = findLinesByName(joinLines(findLines(text, postcodePattern)), name);
   // In "Paris 15" the digits are a district.
   return localLines.length > 0 ? localLines : findLinesByName(text, name);
 }

@@ -36,7 +36,7 @@ function correctMixedFields({ format, lines: [first = '', second = '', ...others
     case 'td1':
       return [replaceLookalikes(first, 5, 14, /[OI]/g), second, ...others];
     case 'td3':
-      return [first, replaceLookalikes(second, 0, 9, /[OI]/g)];
+      return [first, replaceLookalikes(replaceLookalikes(second, 0, 9, /[OI]/g), 28, 43, /[OI]/g)];
   }
 }
 
