@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { VERIFICATION_BASE_URL } from '../../dev/emulators/config';
 import type { DraftDossier } from '../../src/utils/dossier/schema';
 import { MAX_CALL_COUNT, MAX_TEXT_LENGTH } from '../../src/utils/limits';
@@ -44,7 +46,9 @@ test.each([
     deceased: buildDeceased({ surname: text, usageName: text, firstNames: text, birthCity: city }),
     deathCity: city,
     batteryProsthesis: true,
-    callLogs: Array.from({ length: MAX_CALL_COUNT }, () => buildCallLog({ reached: false })),
+    callLogs: Array.from({ length: MAX_CALL_COUNT }, () =>
+      buildCallLog({ id: randomUUID(), reached: false }),
+    ),
     supersededToken: buildToken(1),
     supersededSealedAt: SEALED_AT,
     correctionReason: text,

@@ -31,6 +31,7 @@ export function SealedDossierGate({ dossierId, header, children }: SealedDossier
         <LoadingState label={t('archive.verifying')} />
       ) : (
         <EmptyState
+          headingLevel={1}
           {...FAILURE_STYLES[state.status]}
           title={t(`archive.failures.${state.status}.title`)}
           message={t(`archive.failures.${state.status}.message`)}

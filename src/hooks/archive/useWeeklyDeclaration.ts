@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useSyncExternalStore } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 import {
@@ -19,9 +19,11 @@ export interface WeeklyDeclaration {
 
 /** The certifications of the week that lies `weekOffset` weeks after the current one. */
 export function useWeeklyDeclaration(weekOffset: number): WeeklyDeclaration {
-  const { clock } = useServices();
+  const { clock, appState } = useServices();
   const archive = useArchive();
   const allCertifications = useMemo(() => listCertifications(archive.items), [archive.items]);
-  const week = getIsoWeek(getIsoDate(clock.getTimestamp()), weekOffset);
+  // Another week may have started while the app was in the background.
+  const currentDate = useSyncExternalStore(appState.subscribe, () => getIsoDate(clock.getTimestamp()));
+  const week = getIsoWeek(currentDate, weekOffset);
   return { archive, week, certifications: filterByWeek(allCertifications, week) };
 }

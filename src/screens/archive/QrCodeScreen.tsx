@@ -33,6 +33,7 @@ function QrDisplay({ dossier, header }: { dossier: VerifiedDossier; header: Reac
     return (
       <Screen header={header} footer={<ShowQrButton onPress={show} />}>
         <EmptyState
+          headingLevel={1}
           icon="eye-off-outline"
           title={t('archive.qr.hiddenTitle')}
           message={t('archive.qr.hiddenMessage')}

@@ -32,6 +32,7 @@ export function SealConfirmationScreen({
     return (
       <Screen header={header}>
         <EmptyState
+          headingLevel={1}
           icon="information-outline"
           iconColor="warning"
           title={t('archive.confirmation.blockedTitle')}

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { buildSeal } from '../../../test/builders/dossiers';
 import { pressButton } from '../../../test/support/accountSteps';
@@ -23,6 +23,16 @@ test('shows the count of the current week on Home', async () => {
   expect(
     await screen.findByRole('button', { name: '1 certificate issued, Declaration for 04/01 to 10/01' }),
   ).toBeOnTheScreen();
+});
+
+test('moves to the new week when the app returns on Monday', async () => {
+  const { clock, appState } = await renderOn('2027-01-10T23:00:00+01:00');
+  await act(async () => appState.setStatus('background'));
+
+  clock.setTimestamp('2027-01-11T08:00:00+01:00');
+  await act(async () => appState.setStatus('active'));
+
+  expect(await screen.findByText('Declaration for 11/01 to 17/01')).toBeOnTheScreen();
 });
 
 test('copies dates and communes, and no name', async () => {

@@ -19,6 +19,7 @@ import {
   openWeeklyDeclaration,
   searchArchives,
 } from '../../e2e/pages/archivePage';
+import { openDraft } from '../../e2e/pages/dossierPage';
 import { closeScreen, confirmSeal, openSealConfirmation, shareAttestation } from '../../e2e/pages/sealPage';
 import { waitUntilSynced } from '../../e2e/pages/syncPage';
 import { openApp } from '../../e2e/support/openApp';
@@ -84,7 +85,7 @@ export async function captureDetailAndCorrection({ captureScreen, capturePdf }: 
   const deviceSecret = buildDeviceSecret({ ssn: '2340315014021', idNumber: 'X4RTBPFW4' });
   const app = await openApp({ drafts: [buildDraftRecord(buildCertifiedDraft(), deviceSecret)] });
   const { page } = app;
-  await page.getByRole('button', { name: 'Saint-Flour' }).click();
+  await openDraft(page);
   await openSealConfirmation(page);
   await confirmSeal(page);
   await shareAttestation(app);

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { adminFirestore } from '../../../dev/emulators/admin';
 import {
   buildCallLog,
@@ -7,6 +9,7 @@ import {
   buildRefusedDraft,
 } from '../../builders/dossiers';
 import { openArchiveDetail, openArchives } from '../../e2e/pages/archivePage';
+import { openDraft } from '../../e2e/pages/dossierPage';
 import {
   closeScreen,
   confirmSeal,
@@ -20,7 +23,7 @@ import type { Camera } from '../camera';
 
 async function openConfirmation(options: AppOptions): Promise<SignedInApp> {
   const app = await openApp(options);
-  await app.page.getByRole('button', { name: 'Saint-Flour' }).click();
+  await openDraft(app.page);
   await openSealConfirmation(app.page);
   return app;
 }
@@ -70,6 +73,17 @@ export async function captureSealFailures({ captureScreen }: Camera): Promise<vo
   await confirmSeal(page);
   await page.getByText('Ce dossier n’existe que sur ce téléphone').waitFor();
   await captureScreen(page, 'sealed-unpublished');
+}
+
+export async function captureSealGuards({ captureScreen }: Camera): Promise<void> {
+  const copy = buildCertifiedDraft({ sourceDossierId: randomUUID() });
+  const app = await openConfirmation({ drafts: [copy], sealedDrafts: [copy] });
+  await captureScreen(app.page, 'seal-confirmation-duplicate');
+  await adminFirestore.doc(`roles/${app.account.authUid}`).delete();
+  await app.setDevice({ appStatus: 'background' });
+  await app.setDevice({ appStatus: 'active' });
+  await app.page.getByText('Ce dossier ne peut pas être scellé').waitFor();
+  await captureScreen(app.page, 'seal-confirmation-blocked');
 }
 
 export async function captureInterventionPdf({ capturePdf }: Camera): Promise<void> {
