@@ -25,7 +25,7 @@ async function printAttestation(draft: DraftDossier, nurse: Partial<Nurse> = {})
   await openArchives(app.page);
   await openArchiveDetail(app.page, '10/01/2027 03:02');
   const pdf = await readPdf((await shareAttestation(app)).bytes);
-  return { pdf, verificationUrl: buildVerificationUrl(VERIFICATION_BASE_URL, app.seals[0].verifyToken) };
+  return { pdf, verificationUrl: buildVerificationUrl(VERIFICATION_BASE_URL, app.seals[0]!.verifyToken) };
 }
 
 test('prints accented names and typed markup as text', async () => {

@@ -28,7 +28,7 @@ test('corrects a misspelt surname offline, then supersedes the original on its v
 
   expect(correctedPdf.text).toContain('Nom de naissance DELORME');
   expect(correctedPdf.text).toContain('désignée ci-dessus le 10/01/2027 03:02');
-  expect(correctedPdf.text).toMatch(new RegExp(`annule et remplace .* ${app.seals[0].verifyToken}`));
+  expect(correctedPdf.text).toMatch(new RegExp(`annule et remplace .* ${app.seals[0]!.verifyToken}`));
   await waitForStatus(await openPage(originalPdf.qrContent!), 'superseded');
   const correctionPage = await openPage(correctedPdf.qrContent!);
   await waitForStatus(correctionPage, 'valid');

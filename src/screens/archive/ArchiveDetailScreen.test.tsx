@@ -31,7 +31,7 @@ async function readSharedPdf(nurse = buildNurse()): Promise<string> {
   await pressButton('Share PDF');
   await screen.findByText('PDF opened for sharing');
   screen.unmount();
-  return decodeUtf8(services.sharing.sharedFiles[0].bytes);
+  return decodeUtf8(services.sharing.sharedFiles[0]!.bytes);
 }
 
 async function openRestoredSeal(seal: Seal): Promise<void> {

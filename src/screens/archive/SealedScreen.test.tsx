@@ -6,6 +6,7 @@ import {
   buildCertifiedDraft,
   buildDeceased,
   buildRefusedDraft,
+  DOSSIER_ID,
 } from '../../../test/builders/dossiers';
 import { pressButton } from '../../../test/support/accountSteps';
 import { confirmSeal, openSealConfirmation } from '../../../test/support/archiveScreens';
@@ -24,7 +25,7 @@ async function sealDraft(draft = buildCertifiedDraft(), prepare?: (services: Fak
 async function sharePdf({ sharing }: FakeServices) {
   await pressButton('Share PDF');
   await waitFor(() => expect(sharing.sharedFiles).toHaveLength(1));
-  return sharing.sharedFiles[0];
+  return sharing.sharedFiles[0]!;
 }
 
 test('prints the surname in capitals and leaves the stored value unchanged', async () => {
@@ -33,7 +34,7 @@ test('prints the surname in capitals and leaves the stored value unchanged', asy
   const { bytes } = await sharePdf(services);
 
   await screen.findByText('Seal published');
-  const [{ seal }] = services.backend.documents.seals.values();
+  const { seal } = services.backend.documents.seals.get(DOSSIER_ID)!;
   expect(decodeUtf8(bytes)).toContain('LEFÈVRE');
   expect(readSealContent(seal).dossier.deceased.surname).toBe('lefèvre');
 });
@@ -62,7 +63,7 @@ test('keeps only an encrypted PDF after sharing', async () => {
     expect([...services.files.contents.keys()]).toEqual([expect.stringMatching(/^documents\//)]),
   );
   const [storedBytes] = services.files.contents.values();
-  expect(Buffer.from(storedBytes).includes('DELORME')).toBe(false);
+  expect(Buffer.from(storedBytes!).includes('DELORME')).toBe(false);
 });
 
 test('deletes the clear PDF when the share sheet fails', async () => {
