@@ -44,7 +44,8 @@ export function useDraftNavigation(dossierId: string): DraftNavigation {
 
     function editStep(phase: Phase, focusedItem?: MissingItem): void {
       const dossier = readDossier();
-      if (!dossier) return;
+      // The second tap of a double tap arrives after the screen has lost the focus.
+      if (!dossier || !navigation.isFocused()) return;
       if (!listSteps(dossier).includes(phase)) return advanceToStep(getLastOpenStep(dossier));
       const params: StepProps = { dossierId, phase, isEditing: true, focusedItem };
       navigation.dispatch(StackActions.push('DraftStep', params));

@@ -3,8 +3,8 @@ import type { DraftDossier } from './schema';
 import { toggleValue } from './toggleValue';
 
 type LocationType = DossierData['locationType'];
-export type NotifiedParty = (typeof NOTIFIED_PARTIES)[number];
-export type FuneralContactRole = (typeof FUNERAL_CONTACT_ROLES)[number];
+type NotifiedParty = (typeof NOTIFIED_PARTIES)[number];
+type FuneralContactRole = (typeof FUNERAL_CONTACT_ROLES)[number];
 
 function isOutsideFacility(locationType: LocationType): boolean {
   return locationType === 'home' || locationType === 'other';

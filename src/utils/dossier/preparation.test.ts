@@ -26,6 +26,12 @@ describe('call time', () => {
     expect(setCallTime(dossier, dossier.createdAt, NOW).callTimeConfirmed).toBe(false);
   });
 
+  test('is confirmed when the prefill is submitted unchanged', () => {
+    const dossier = buildDraft();
+
+    expect(setCallTime(dossier, dossier.callTime, NOW).callTimeConfirmed).toBe(true);
+  });
+
   test('records one event for a run of keystrokes', () => {
     const dossier = [TYPED_TIME, null, TYPED_TIME].reduce(
       (result, time) => setCallTime(result, time, NOW),

@@ -16,14 +16,13 @@ export function confirmCallTime(dossier: DraftDossier, now: string): DraftDossie
 }
 
 /**
- * Replaces the call time. A time that the nurse typed is confirmed. Null (invalid text) and the
- * prefill (a cancelled edit) are not, so they block sealing until she confirms them.
+ * Replaces the call time, which confirms it. Null (invalid text) and a return to the prefill (a
+ * cancelled edit) confirm nothing, so they block sealing until the nurse does.
  */
 export function setCallTime(dossier: DraftDossier, callTime: string | null, now: string): DraftDossier {
-  const isTyped = callTime !== null && callTime !== dossier.createdAt;
-  return isTyped
-    ? confirmCallTime({ ...dossier, callTime }, now)
-    : { ...dossier, callTime, callTimeConfirmed: false };
+  const isPrefillRestored = callTime === dossier.createdAt && callTime !== dossier.callTime;
+  if (callTime === null || isPrefillRestored) return { ...dossier, callTime, callTimeConfirmed: false };
+  return confirmCallTime({ ...dossier, callTime }, now);
 }
 
 /** True unless the nurse entered a home address that differs from the prefill. */
