@@ -33,7 +33,7 @@ test('opens a draft of storage version 1 as editable, with its identifiers', asy
 test('opens the queue of storage version 1', async () => {
   const { syncItems } = (await openFixture()).getState();
 
-  expect(syncItems.map(({ kind }) => kind)).toEqual(['seal', 'draft', 'deletion', 'event']);
+  expect(syncItems.map(({ kind }) => kind).sort()).toEqual(['deletion', 'draft', 'event', 'seal']);
 });
 
 test('opens the archive list of storage version 1', async () => {

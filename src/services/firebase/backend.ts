@@ -46,12 +46,13 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
     fetchNurse: (authUid) =>
       sendAs(authUid, async () => {
         const snapshot = await getDoc(doc(firestore, 'nurses', authUid));
-        return nurseSchema.safeParse(snapshot.data()).data ?? null;
+        // A field added by a later version must not make the profile look absent.
+        return nurseSchema.strip().safeParse(snapshot.data()).data ?? null;
       }),
     fetchDrafts: (authUid, cursor) =>
       sendAs(authUid, () => {
         const drafts = query(queryByOwner(firestore, 'dossiers', authUid), where('status', '==', 'draft'));
-        return fetchPageById(drafts, draftDossierSchema, cursor);
+        return fetchPageById(drafts, draftDossierSchema.strip(), cursor);
       }),
     countSeals: (authUid) => countDocuments(authUid, 'seals'),
     fetchSeals: (authUid, cursor) => sendAs(authUid, () => fetchSealPage(firestore, authUid, cursor)),

@@ -1,8 +1,9 @@
 import type { DraftRecord } from '../../utils/dossier/schema';
 import { checkDossierSeal } from '../../utils/sync/checkDossierSeal';
 import { PENDING, type SyncItem } from '../../utils/sync/syncItem';
+import { enqueueItem } from '../../utils/sync/syncQueue';
 import { buildSealItem } from './changes';
-import { DOSSIER, MANIFEST, PROFILE, type StoredDossier } from './records';
+import { DOSSIER, MANIFEST, PROFILE, QUEUE_BUCKET, type StoredDossier } from './records';
 import type { RecordReader } from './recordStore';
 import type { Repository } from './repository';
 
@@ -12,7 +13,7 @@ function selectDrafts(dossiers: Map<string, StoredDossier>): Record<string, Draf
   );
 }
 
-/** Without a manifest it is unknown what the server holds. Uploads are idempotent: all are queued again. */
+/** Without the queue it is unknown what the server holds. Uploads are idempotent: all are queued again. */
 function rebuildSyncItems(repository: Repository, dossiers: Map<string, StoredDossier>): SyncItem[] {
   const { authUid, deviceId, nurse } = repository.getState();
   const dossierItems = [...dossiers].flatMap(([id, dossier]): SyncItem[] => {
@@ -30,16 +31,29 @@ function rebuildSyncItems(repository: Repository, dossiers: Map<string, StoredDo
   return nurse === null ? dossierItems : [{ kind: 'profile', id: authUid, ...PENDING }, ...dossierItems];
 }
 
+/** Loads the queue and returns the draft ids, or null when the manifest or one of its buckets is lost. */
+async function loadManifest(repository: Repository, reader: RecordReader): Promise<string[] | null> {
+  const { authUid } = repository.getState();
+  const manifest = (await reader.readRecords(MANIFEST, [authUid])).get(authUid);
+  if (manifest === undefined) return null;
+  const { draftIds, queueBucketIds, ...storedFields } = manifest;
+  repository.setState(storedFields);
+  const buckets = await reader.readRecords(QUEUE_BUCKET, queueBucketIds);
+  repository.setState({ syncItems: [...buckets.values()].flat() });
+  return buckets.size === queueBucketIds.length ? draftIds : null;
+}
+
 /** Fills the state with the profile, the drafts and the queue. It does not read the archive. */
 export async function loadState(repository: Repository, reader: RecordReader): Promise<void> {
   const { authUid } = repository.getState();
-  const manifest = (await reader.readRecords(MANIFEST, [authUid])).get(authUid);
-  if (manifest) {
-    const { draftIds: _draftIds, ...storedFields } = manifest;
-    repository.setState(storedFields);
-  }
+  const draftIds = await loadManifest(repository, reader);
   const profiles = await reader.readRecords(PROFILE, [authUid]);
-  const dossiers = await reader.readRecords(DOSSIER, manifest?.draftIds ?? (await reader.listIds(DOSSIER)));
+  const dossiers = await reader.readRecords(DOSSIER, draftIds ?? (await reader.listIds(DOSSIER)));
   repository.setState({ nurse: profiles.get(authUid) ?? null, drafts: selectDrafts(dossiers) });
-  if (!manifest) repository.setState({ syncItems: rebuildSyncItems(repository, dossiers) });
+  if (draftIds !== null) return;
+  const syncItems = rebuildSyncItems(repository, dossiers).reduce(
+    enqueueItem,
+    repository.getState().syncItems,
+  );
+  repository.setState({ syncItems });
 }

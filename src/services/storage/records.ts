@@ -37,16 +37,17 @@ export type StoredDossier = z.infer<typeof storedDossierSchema>;
 /** Everything that start-up needs in order not to scan the database. */
 const manifestSchema = z.strictObject({
   draftIds: z.array(idSchema),
-  syncItems: z.array(syncItemSchema),
+  /** The buckets that hold items. Any other is stale. */
+  queueBucketIds: z.array(z.string()),
   restoreProgress: restoreProgressSchema,
   hasQuarantinedData: z.boolean(),
   unreadableRecordCount: z.int().nonnegative(),
 });
-export type Manifest = z.infer<typeof manifestSchema>;
 
-/** By `authUid`. */
+/** This and the profile are stored by `authUid`. */
 export const MANIFEST = { prefix: 'manifest', schema: manifestSchema };
 export const PROFILE = { prefix: 'profile', schema: nurseSchema };
+export const QUEUE_BUCKET = { prefix: 'queue', schema: z.array(syncItemSchema) };
 /** By dossier id. */
 export const DOSSIER = { prefix: 'dossier', schema: storedDossierSchema };
 export const ARCHIVE_ENTRY = { prefix: 'entry', schema: archiveEntrySchema, isDerived: true } as const;

@@ -4,7 +4,8 @@ import type { AccountState } from '../../context/account/accountState';
 import { INITIAL_RESTORE_PROGRESS } from '../../utils/sync/restoreProgress';
 import { coalesceCalls, createMutex } from '../mutex';
 import type { AccountDatabase } from './accountDatabase';
-import { buildWrite, MANIFEST, type Manifest, type RecordWrite } from './records';
+import { buildManifestWrites } from './manifest';
+import type { RecordWrite } from './records';
 import { createRecordStore, type RecordReader, type RecordStore } from './recordStore';
 
 /** Records to write, and the state transition that goes with them. */
@@ -33,12 +34,6 @@ export interface Repository extends Pick<RecordStore, 'isStaged' | 'getRevision'
   close(): Promise<void>;
 }
 
-function selectManifest(state: AccountState): Manifest {
-  const { drafts, syncItems, restoreProgress, hasQuarantinedData, unreadableRecordCount } = state;
-  const draftIds = Object.keys(drafts);
-  return { draftIds, syncItems, restoreProgress, hasQuarantinedData, unreadableRecordCount };
-}
-
 function applyChanges(initialState: AccountState, changes: Change[]): AccountState {
   return changes.reduce((state, { updateState }) => updateState?.(state) ?? state, initialState);
 }
@@ -54,25 +49,27 @@ export function createRepository(
       restoreProgress: INITIAL_RESTORE_PROGRESS,
     })),
   );
-  let writtenManifestJson: string | null = null;
+  /** The JSON of the manifest and of its queue buckets as they are on disk, by key. */
+  let writtenJson = new Map<string, string>();
   let isClosed = false;
 
   async function writeChanges(changes: Change[]): Promise<void> {
     const state = applyChanges(store.getState(), changes);
     if (isClosed) throw new Error(`Cannot write to the closed database ${accountDatabase.name}`);
-    const manifest = selectManifest(state);
-    const manifestJson = JSON.stringify(manifest);
-    const writes = changes.flatMap((change) => change.writes ?? []);
-    if (manifestJson !== writtenManifestJson) writes.push(buildWrite(MANIFEST, state.authUid, manifest));
+    const manifestWrites = buildManifestWrites(state);
+    const nextJson = new Map(manifestWrites.map(({ key, value }) => [key, JSON.stringify(value)]));
     try {
-      await records.write(writes);
+      await records.write([
+        ...changes.flatMap((change) => change.writes ?? []),
+        ...manifestWrites.filter(({ key }) => nextJson.get(key) !== writtenJson.get(key)),
+      ]);
     } catch (error) {
       // The retry then has something to write even when the buffer is empty.
-      writtenManifestJson = null;
+      writtenJson.clear();
       store.setState({ hasSaveFailed: true });
       throw error;
     }
-    writtenManifestJson = manifestJson;
+    writtenJson = nextJson;
     store.setState((currentState) => ({ ...applyChanges(currentState, changes), hasSaveFailed: false }));
   }
 

@@ -161,14 +161,17 @@ describe('an unreadable record', () => {
     expect(store.getState().archiveEntries).toMatchObject([{ summary: { surname: 'Delorme' } }]);
   });
 
-  test('loses no upload when it is the manifest', async () => {
-    const { store } = await restartWithDamage(`manifest/${AUTH_UID}`, { isOnline: false });
+  test.each([`manifest/${AUTH_UID}`, `queue/${DOSSIER_ID.slice(-2)}`])(
+    'loses no upload when it is %s',
+    async (key) => {
+      const { store } = await restartWithDamage(key, { isOnline: false });
 
-    expect(
-      store
-        .getState()
-        .syncItems.map(({ kind }) => kind)
-        .sort(),
-    ).toEqual(['draft', 'profile', 'seal']);
-  });
+      expect(
+        store
+          .getState()
+          .syncItems.map(({ kind }) => kind)
+          .sort(),
+      ).toEqual(['draft', 'profile', 'seal']);
+    },
+  );
 });

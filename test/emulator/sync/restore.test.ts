@@ -77,6 +77,14 @@ test('restores the archive of a nurse whose role was revoked', async () => {
   expect((await actions.readSealedDossier(dossierId)).seal).toEqual(seal);
 });
 
+test('restores a profile to which a later version added a field', async () => {
+  const account = await createAccount();
+  const nurse = buildNurse({ authUid: account.authUid });
+  await adminFirestore.doc(`nurses/${account.authUid}`).set({ ...nurse, laterField: true });
+
+  expect((await startNewPhone(account)).getState().nurse).toEqual(nurse);
+});
+
 type SealedAccount = Awaited<ReturnType<typeof createAccountWithSeal>>;
 
 test.each<[string, (sealed: SealedAccount) => Promise<unknown>]>([
