@@ -43,6 +43,10 @@ export function Screen({
   const { fontScale } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
   const [keyboardClearance, setKeyboardClearance] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // A rule above the footer shows that the content continues below it.
+  const isOverflowing = contentHeight - SPACING.xl > viewportHeight;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
   const isFooterPinned = Boolean(footer) && (fontScale < LARGE_FONT_SCALE || !isScrollable);
 
@@ -74,6 +78,8 @@ export function Screen({
           bottomOffset={(isFooterPinned ? footerHeight : 0) + SPACING.xxl + keyboardClearance}
           keyboardShouldPersistTaps="handled"
           tabIndex={0}
+          onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
         >
           {titleBlock}
           <KeyboardClearanceContext value={setKeyboardClearance}>{children}</KeyboardClearanceContext>
@@ -88,7 +94,10 @@ export function Screen({
       {isFooterPinned && (
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
-            style={[styles.footer, { backgroundColor: colors.page }]}
+            style={[
+              styles.footer,
+              { backgroundColor: colors.page, borderColor: isOverflowing ? colors.divider : colors.page },
+            ]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}
@@ -111,9 +120,10 @@ const styles = StyleSheet.create({
   titleBlock: { gap: SPACING.sm },
   fixedTitle: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
   footer: {
+    borderTopWidth: 1,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
-    paddingTop: SPACING.sm,
+    paddingTop: SPACING.md,
     paddingBottom: SPACING.md,
   },
 });

@@ -28,7 +28,7 @@ export function buildNurse(overrides: Partial<Nurse> = {}): Nurse {
     authUid: AUTH_UID,
     surname: 'Bonnet',
     firstName: 'Claire',
-    rpps: '99700123458',
+    rpps: '99700123450',
     city: SAINT_FLOUR,
     signatureStrokes: buildSignatureStrokes(),
     signatureVersion: 2,

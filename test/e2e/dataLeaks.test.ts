@@ -114,7 +114,7 @@ test('keeps no clear dossier text in local storage', async () => {
     'rue des Lacs',
     'Saint-Flour',
     'palliatifs',
-    '99700123458',
+    '99700123450',
   ];
   expect(findTexts(storage, [...clearTexts, ...listForbiddenTexts()])).toEqual([]);
 });

@@ -29,7 +29,7 @@ test('a new nurse signs in with her password and sets up her profile', async () 
 
   const profileReference = adminFirestore.doc(`nurses/${account.authUid}`);
   const nurse = await waitUntil(async () => (await profileReference.get()).data(), 'the profile upload');
-  expect(nurse).toMatchObject({ surname: 'Bonnet', rpps: '99700123458', city: { name: 'Saint-Flour' } });
+  expect(nurse).toMatchObject({ surname: 'Bonnet', rpps: '99700123450', city: { name: 'Saint-Flour' } });
   expect(nurse.signatureStrokes).toHaveLength(2);
   expect(isSignatureDrawn(nurse.signatureStrokes)).toBe(true);
 });

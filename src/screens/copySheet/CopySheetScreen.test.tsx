@@ -64,7 +64,7 @@ test('says so when the clipboard refuses the value', async () => {
 test('shows the RPPS that was sealed, whatever the profile holds now', async () => {
   await openFromArchives({ nurse: buildNurse({ rpps: '99700999991' }) });
 
-  expect(await screen.findByRole('button', { name: /RPPS.*99700123458/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /RPPS.*99700123450/ })).toBeOnTheScreen();
 });
 
 test('is reachable from the declaration screen', async () => {

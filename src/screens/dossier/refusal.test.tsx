@@ -77,7 +77,7 @@ test('takes the call time and the registry number on the refusal summary', async
   await renderDraft(buildRefusedDraft({ callTimeConfirmed: false }), { nurse: buildNurse({ rpps: null }) });
 
   await pressButton('Confirm');
-  await fillField('Registry number (RPPS)', '99700123458');
+  await fillField('Registry number (RPPS)', '99700123450');
   await pressButton(/^Save/);
   await pressButton('Seal');
 

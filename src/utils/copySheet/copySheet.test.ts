@@ -27,7 +27,7 @@ test('lists the fields in the order of the official certificate', () => {
     ['Forensic obstacle', 'No'],
     ['Battery prosthesis', 'No'],
     ['Surname and first name', 'Bonnet Claire'],
-    ['Registry number (RPPS)', '99700123458'],
+    ['Registry number (RPPS)', '99700123450'],
     ['Practice city', 'Saint-Flour'],
     ['Place of death', 'Home'],
     ['Birth city', 'Aurillac'],

@@ -13,7 +13,7 @@ test.each([
 });
 
 test('accepts a number whose check digit fails', () => {
-  expect(parseRpps('99700123450').ok).toBe(true);
+  expect(parseRpps('99700123451').ok).toBe(true);
 });
 
 test('accepts exactly one Luhn check digit', () => {

@@ -44,7 +44,7 @@ export async function fillIdentity(page: Page): Promise<void> {
   await getField(page, 'Nom').fill('Bonnet');
   await getField(page, 'Commune d’exercice').fill('saint flour');
   await getButton(page, /^Saint-Flour, Cantal/).click();
-  await getField(page, 'Numéro RPPS').fill('997 001 234 58');
+  await getField(page, 'Numéro RPPS').fill('997 001 234 50');
 }
 
 /** Draws with the mouse. `strokes` are in the signature's coordinate space. */

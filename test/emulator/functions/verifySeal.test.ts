@@ -76,7 +76,7 @@ describe('page', () => {
       '1934',
       'Saint-Flour',
       'Bonnet',
-      '99700123458',
+      '99700123450',
       seal.fingerprint,
     ];
 
