@@ -8,7 +8,7 @@ function runExpoConfig(settings: object): SpawnSyncReturns<string> {
   const inheritedEntries = Object.entries(process.env).filter(([name]) => !name.startsWith('EGARD_'));
   const expoSettings = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_DOTENV: '1' };
   return spawnSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-    env: { ...Object.fromEntries(inheritedEntries), ...expoSettings, ...settings } as NodeJS.ProcessEnv,
+    env: { ...Object.fromEntries(inheritedEntries), ...expoSettings, ...settings, NODE_ENV: 'production' },
     encoding: 'utf8',
   });
 }

@@ -52,7 +52,7 @@ export async function captureExport({ captureScreen }: Camera): Promise<void> {
   await getButton(page, 'Créer l’export').waitFor();
   await captureScreen(page, 'export-form');
   await startExport(page, 'court', 'cours');
-  await captureScreen(page, 'export-invalid');
+  await captureScreen(page, 'export-invalid', { scrollTo: page.getByText('ne sont pas identiques') });
 
   let releasePrinter = (): void => {};
   const printerRelease = new Promise<void>((resolve) => (releasePrinter = resolve));
