@@ -25,8 +25,8 @@ export const input = {
     future: 'Cette heure n’est pas encore passée. Si c’était avant minuit, choisissez «\u00a0Hier\u00a0».',
     skippedHour: 'Cette heure n’a pas existé\u00a0: les horloges ont avancé d’une heure cette nuit-là.',
     repeatedHour: 'Cette heure a eu lieu deux fois, à cause du changement d’heure. Laquelle était-ce\u00a0?',
-    firstOccurrence: 'Heure d’été (la première)',
-    secondOccurrence: 'Heure d’hiver (la seconde)',
+    firstOccurrence: 'Heure d’été (la\u00a0première)',
+    secondOccurrence: 'Heure d’hiver (la\u00a0seconde)',
   },
   commune: {
     placeholder: 'Nom ou code postal',
