@@ -11,11 +11,9 @@ import { SAMPLE_CASES } from './sampleCases';
 import { type DeviceSeed, seedDevice } from './seedDevice';
 
 const SEALING_DELAY_MINUTES = 41;
-/** Fictitious, with a valid check digit. */
-const SAMPLE_RPPS = '99700123450';
 
 function buildSampleSeed(authUid: string): DeviceSeed {
-  const nurse = buildNurse({ authUid, rpps: SAMPLE_RPPS });
+  const nurse = buildNurse({ authUid });
   const seed: DeviceSeed = { nurse, drafts: [], seals: [] };
   for (const sample of SAMPLE_CASES) {
     const draft = buildSampleDraft(sample, authUid);

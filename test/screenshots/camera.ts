@@ -3,6 +3,7 @@ import path from 'node:path';
 
 import type { Locator, Page } from 'playwright-core';
 
+import { DARK_COLORS, LIGHT_COLORS } from '../../components/theme/tokens';
 import { listAccessibilityViolations } from '../e2e/support/accessibility';
 import { PHONE_VIEWPORT } from '../e2e/support/browser';
 import { rasterizePdf } from '../e2e/support/pdf';
@@ -14,7 +15,7 @@ const VARIANTS = [
   { suffix: 'light', colorScheme: 'light', viewport: PHONE_VIEWPORT, isAudited: true },
 ] as const;
 
-/** Time for React, the insets' CSS transition and the lists to follow a new viewport or scheme. */
+/** Time for the insets' CSS transition and the lists to follow a new viewport. */
 const LAYOUT_DELAY_MS = 300;
 
 export interface Camera {
@@ -24,7 +25,18 @@ export interface Camera {
   capturePdf(pdf: Uint8Array, name: string): Promise<void>;
 }
 
-async function waitForLayout(page: Page): Promise<void> {
+/** Runs in the page. */
+function hasBackgroundColor(color: string): boolean {
+  // The browser normalises the colour to the notation of computed styles.
+  const { style } = document.createElement('div');
+  style.backgroundColor = color;
+  return [...document.querySelectorAll('html, body, div')].some(
+    (element) => getComputedStyle(element).backgroundColor === style.backgroundColor,
+  );
+}
+
+async function waitForLayout(page: Page, colorScheme: 'light' | 'dark'): Promise<void> {
+  await page.waitForFunction(hasBackgroundColor, (colorScheme === 'dark' ? DARK_COLORS : LIGHT_COLORS).page);
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.evaluate('document.fonts.ready.then(() => new Promise(requestAnimationFrame))');
 }
@@ -41,7 +53,7 @@ export function createCamera(outputDirectory: string, onViolation: (violation: s
       for (const { suffix, colorScheme, viewport, isAudited } of VARIANTS) {
         await page.setViewportSize(viewport);
         await page.emulateMedia({ colorScheme });
-        await waitForLayout(page);
+        await waitForLayout(page, colorScheme);
         await scrollTo?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
         await page.screenshot({ path: getPath(name, suffix), animations: 'disabled' });
         if (isAudited) (await listAccessibilityViolations(page)).forEach((line) => violations.add(line));

@@ -11,6 +11,5 @@ export async function startTestStack(parts: StackPart[]): Promise<void> {
   const newParts = parts.filter((part) => !startedParts.has(part));
   if (process.env.EGARD_USE_RUNNING_STACK || newParts.length === 0) return;
   newParts.forEach((part) => startedParts.add(part));
-  console.error(`Starting the ${newParts.join(' and the ')}. This takes a minute or two.`);
   await startStack(newParts);
 }
