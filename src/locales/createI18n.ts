@@ -18,5 +18,9 @@ export function createI18n(languageCode: string | null): i18n {
     // React Native renders text, never markup.
     interpolation: { escapeValue: false },
   });
+  // French groups digits with U+202F, which the text font lacks.
+  instance.services.formatter?.add('grouped', (value: number, language) =>
+    value.toLocaleString(language).replaceAll('\u202f', '\u00a0'),
+  );
   return instance;
 }

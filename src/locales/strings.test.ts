@@ -44,3 +44,7 @@ test.each([
 ])('answers a device in %s with "%s"', (languageCode, expectedText) => {
   expect(createI18n(languageCode).t('common.yes')).toBe(expectedText);
 });
+
+test('groups the digits of a limit with a no-break space in French', () => {
+  expect(createI18n('fr').t('common.textTooLong', { maxLength: 20_000 })).toContain('20\u00a0000 caractères');
+});

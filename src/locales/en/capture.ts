@@ -84,7 +84,8 @@ export const capture: typeof frenchStrings = {
       },
       too_long: {
         title: 'The dictation does not fit in the notes',
-        message: 'They are limited to {{maxLength}} characters. Shorten them, then transcribe again.',
+        message:
+          'They are limited to {{maxLength, grouped}} characters. Shorten them, then transcribe again.',
       },
     },
     notices: {

@@ -16,5 +16,5 @@ export const common: typeof frenchStrings = {
   openSettings: 'Open settings',
   notRecorded: 'not recorded',
   textTooLong:
-    'This text is limited to {{maxLength}} characters. The addition was refused; the rest is kept.',
+    'This text is limited to {{maxLength, grouped}} characters. The addition was refused; the rest is kept.',
 };

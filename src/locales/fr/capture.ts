@@ -85,7 +85,7 @@ export const capture = {
       too_long: {
         title: 'La dictée ne tient pas dans les notes',
         message:
-          'Elles sont limitées à {{maxLength}} caractères. Raccourcissez-les, puis relancez la transcription.',
+          'Elles sont limitées à {{maxLength, grouped}} caractères. Raccourcissez-les, puis relancez la transcription.',
       },
     },
     notices: {

@@ -13,5 +13,6 @@ export const common = {
   loading: 'Chargement…',
   openSettings: 'Ouvrir les réglages',
   notRecorded: 'non renseigné',
-  textTooLong: 'Ce texte est limité à {{maxLength}} caractères. L’ajout a été refusé, le reste est conservé.',
+  textTooLong:
+    'Ce texte est limité à {{maxLength, grouped}} caractères. L’ajout a été refusé, le reste est conservé.',
 };
