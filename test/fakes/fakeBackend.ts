@@ -113,7 +113,7 @@ export function createFakeBackend({ pageSize = 25 } = {}): FakeBackend {
 
     fetchNurse: (authUid) => read(() => documents.nurses.get(authUid) ?? null),
     fetchDrafts: (authUid, cursor) => read(() => getPageById(listOwned(documents.drafts, authUid), cursor)),
-    countSeals: (authUid) => read(() => listOwned(documents.seals, authUid).length),
+    countSealedDossiers: (authUid) => read(() => listOwned(documents.seals, authUid).length),
     fetchSeals: (authUid, cursor) =>
       read(() => {
         const startIndex = Number(cursor ?? 0);
@@ -124,6 +124,8 @@ export function createFakeBackend({ pageSize = 25 } = {}): FakeBackend {
           hasMore: seals.length === pageSize,
         };
       }),
+    // A dossier and its seal are one entry here, so none is ever orphaned.
+    fetchSealedDossiers: (_authUid, cursor) => read(() => ({ items: [], cursor, hasMore: false })),
     countEvents: (authUid) => read(() => listOwned(documents.events, authUid).length),
     fetchEvents: (authUid, cursor) => read(() => getPageById(listOwned(documents.events, authUid), cursor)),
   };

@@ -29,7 +29,7 @@ export function RestoreProgress(): ReactNode {
   const { syncNow } = useAccountActions();
   const status = useAccountState((state) => state.restoreStatus);
   const sealCount = useAccountState((state) => state.serverSealCount ?? 0);
-  if (status === 'complete') return null;
+  if (status === 'complete' || status === 'unsupported') return null;
   const isInterrupted = status === 'interrupted';
   return (
     <Notice

@@ -38,8 +38,11 @@ export interface AccountState {
   /** True when the last request found no valid Firebase session for this account. */
   isSessionExpired: boolean;
   syncItems: SyncItem[];
-  /** `complete` once this device has fetched everything that the server held. */
-  restoreStatus: 'running' | 'interrupted' | 'complete';
+  /**
+   * `complete` once this device has fetched everything that the server held. `unsupported` when the
+   * profile on the server needs a later version of the app.
+   */
+  restoreStatus: 'running' | 'interrupted' | 'unsupported' | 'complete';
   restoreProgress: RestoreProgress;
   /** Number of seals on the server, once a restore has asked for it. */
   serverSealCount: number | null;
@@ -68,6 +71,8 @@ export interface AccountActions {
   /** Reads and verifies a sealed dossier. Rejects when it is missing or unreadable. */
   readSealedDossier(dossierId: string): Promise<SealedDossier>;
   recordAuditEvent(dossierId: string, eventType: AuditEvent['eventType']): void;
+  /** One event per dossier, in a single change of the state. */
+  recordAuditEvents(dossierIds: string[], eventType: AuditEvent['eventType']): void;
 
   /** Adds a verified seal and queues its publication. False when the dossier is already sealed here. */
   importSeal(seal: Seal): Promise<boolean>;

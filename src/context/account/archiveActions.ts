@@ -1,18 +1,20 @@
 import { generateUuid } from '../../services/identifiers';
 import { coalesceCalls, createMutex } from '../../services/mutex';
 import { readArchiveEntries } from '../../services/storage/archiveEntries';
-import { withUpload } from '../../services/storage/changes';
 import { AUDIT_EVENTS, DOSSIER } from '../../services/storage/records';
 import type { RecordReader } from '../../services/storage/recordStore';
-import { auditEventSchema } from '../../utils/dossier/schema';
+import { type AuditEvent, auditEventSchema } from '../../utils/dossier/schema';
 import { mergeAuditEvents } from '../../utils/sync/auditEvents';
 import { checkDossierSeal } from '../../utils/sync/checkDossierSeal';
-import { PENDING } from '../../utils/sync/syncItem';
+import { PENDING, type SyncItem } from '../../utils/sync/syncItem';
 import { listQueuedEvents } from '../../utils/sync/syncQueue';
 import type { AccountActions, SealedDossier } from './accountState';
 import type { ActionContext } from './actionContext';
 
-type ArchiveActions = Pick<AccountActions, 'loadArchive' | 'readSealedDossier' | 'recordAuditEvent'>;
+type ArchiveActions = Pick<
+  AccountActions,
+  'loadArchive' | 'readSealedDossier' | 'recordAuditEvent' | 'recordAuditEvents'
+>;
 
 export function createArchiveActions({ repository, sync, clock, random }: ActionContext): ArchiveActions {
   const { authUid } = repository.getState();
@@ -47,20 +49,21 @@ export function createArchiveActions({ repository, sync, clock, random }: Action
     };
   }
 
+  function recordAuditEvents(dossierIds: string[], eventType: AuditEvent['eventType']): void {
+    const occurredAt = clock.getTimestamp();
+    const items = dossierIds.map((dossierId): SyncItem => {
+      const id = generateUuid(random);
+      const event = auditEventSchema.parse({ id, authUid, dossierId, eventType, occurredAt });
+      return { kind: 'event', id, event, ...PENDING };
+    });
+    repository.save({ updateState: (state) => ({ ...state, syncItems: [...state.syncItems, ...items] }) });
+    sync.scheduleUpload();
+  }
+
   return {
     loadArchive: coalesceCalls(createMutex(), loadArchive),
     readSealedDossier: (dossierId) => repository.read((reader) => readSealedDossier(reader, dossierId)),
-    recordAuditEvent(dossierId, eventType) {
-      const id = generateUuid(random);
-      const event = auditEventSchema.parse({
-        id,
-        authUid,
-        dossierId,
-        eventType,
-        occurredAt: clock.getTimestamp(),
-      });
-      repository.save(withUpload({ kind: 'event', id, event, ...PENDING }));
-      sync.scheduleUpload();
-    },
+    recordAuditEvent: (dossierId, eventType) => recordAuditEvents([dossierId], eventType),
+    recordAuditEvents,
   };
 }

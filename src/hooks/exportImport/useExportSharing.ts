@@ -13,7 +13,7 @@ export interface ExportSharing {
 
 export function useExportSharing({ location, sealedDossierIds }: ExportResult): ExportSharing {
   const { sharing } = useServices();
-  const { recordAuditEvent } = useAccountActions();
+  const { recordAuditEvents } = useAccountActions();
   const [status, setStatus] = useState<ExportSharing['status']>('idle');
   const [wasOffered, setWasOffered] = useState(false);
 
@@ -24,7 +24,7 @@ export function useExportSharing({ location, sealedDossierIds }: ExportResult): 
     } catch {
       return setStatus('failed');
     }
-    if (!wasOffered) sealedDossierIds.forEach((dossierId) => recordAuditEvent(dossierId, 'exported'));
+    if (!wasOffered) recordAuditEvents(sealedDossierIds, 'exported');
     setWasOffered(true);
     setStatus('idle');
   }

@@ -66,12 +66,15 @@ export const account: typeof frenchStrings = {
   storageLocked: {
     title: 'Storage unavailable',
     message:
-      'Your dossiers cannot be opened right now, but nothing was erased. Unlock the phone, check that it has free space, then try again.',
+      'Your dossiers cannot be opened right now, but nothing was erased. Unlock the phone, check that it has free space and that Égard is up to date, then try again.',
   },
   restore: {
     running: 'Looking for your profile and dossiers…',
     interruptedTitle: 'The restore is waiting for the network',
     interruptedMessage: 'Égard must reach the server once to find your profile. Nothing is lost.',
+    unsupportedTitle: 'Update Égard',
+    unsupportedMessage:
+      'This version cannot read your profile. Nothing is lost. If this message remains after the update, contact your administrator.',
   },
   lock: {
     title: 'App locked',

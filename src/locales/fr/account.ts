@@ -64,13 +64,16 @@ export const account = {
   storageLocked: {
     title: 'Stockage inaccessible',
     message:
-      'Vos dossiers ne peuvent pas être ouverts pour l’instant, mais rien n’a été effacé. Déverrouillez le téléphone, vérifiez qu’il reste de l’espace libre, puis réessayez.',
+      'Vos dossiers ne peuvent pas être ouverts pour l’instant, mais rien n’a été effacé. Déverrouillez le téléphone, vérifiez qu’il reste de l’espace libre et qu’Égard est à jour, puis réessayez.',
   },
   restore: {
     running: 'Recherche de votre profil et de vos dossiers…',
     interruptedTitle: 'La récupération attend le réseau',
     interruptedMessage:
       'Égard doit joindre le serveur une première fois pour retrouver votre profil. Rien n’est perdu.',
+    unsupportedTitle: 'Mettez Égard à jour',
+    unsupportedMessage:
+      'Cette version ne peut pas lire votre profil. Rien n’est perdu. Si le message persiste après la mise à jour, contactez votre administrateur.',
   },
   lock: {
     title: 'Application verrouillée',

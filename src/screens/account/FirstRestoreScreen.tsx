@@ -15,9 +15,9 @@ export function FirstRestoreScreen(): ReactNode {
   const { t } = useTranslation();
   const { syncNow } = useAccountActions();
   const request = useAuthRequest<'retry'>();
-  const isInterrupted = useAccountState((state) => state.restoreStatus === 'interrupted');
+  const status = useAccountState((state) => state.restoreStatus);
 
-  if (!isInterrupted) {
+  if (status === 'running' || status === 'complete') {
     return (
       <Screen header={<BrandHeader />}>
         <LoadingState label={t('account.restore.running')} />
@@ -41,10 +41,10 @@ export function FirstRestoreScreen(): ReactNode {
     >
       <EmptyState
         headingLevel={1}
-        icon="cloud-off-outline"
+        icon={status === 'interrupted' ? 'cloud-off-outline' : 'update'}
         iconColor="warning"
-        title={t('account.restore.interruptedTitle')}
-        message={t('account.restore.interruptedMessage')}
+        title={t(`account.restore.${status}Title`)}
+        message={t(`account.restore.${status}Message`)}
       />
     </Screen>
   );

@@ -81,6 +81,15 @@ test('profile setup waits until the server has been asked for a profile', async 
   expect(await screen.findByText('Welcome')).toBeOnTheScreen();
 });
 
+test('a profile from a later version asks for an update instead of a new setup', async () => {
+  const { services } = await renderApp({ isSignedIn: false });
+  jest.spyOn(services.backend, 'fetchNurse').mockResolvedValue('unsupported');
+
+  await submitPassword(FAKE_ACCOUNT);
+
+  expect(await screen.findByText('Update Égard')).toBeOnTheScreen();
+});
+
 test('a revoked session hides the dossiers behind sign-in', async () => {
   const { services } = await renderWithDraft();
 

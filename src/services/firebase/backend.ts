@@ -1,13 +1,15 @@
-import { deleteDoc, doc, getCount, getDoc, query, setDoc, where } from 'firebase/firestore/lite';
+import { deleteDoc, doc, getCount, getDoc, type Query, query, setDoc, where } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
 import { auditEventSchema, draftDossierSchema } from '../../utils/dossier/schema';
 import { nurseSchema } from '../../utils/nurse/schema';
 import type { PublishSealRequest, PublishSealResponse } from '../../utils/server/contracts';
 import { convertToBackendError } from './backendErrors';
-import { fetchPageById, fetchSealPage, queryByOwner } from './backendQueries';
+import { fetchPageById, fetchSealPage, queryByOwner, sealedDossierSchema } from './backendQueries';
 import { type Backend, BackendError } from './backendTypes';
 import type { FirebaseConnection } from './connection';
+
+const AUDIT_EVENT_TYPES = auditEventSchema.shape.eventType.options;
 
 export function createFirebaseBackend({ auth, firestore, functions }: FirebaseConnection): Backend {
   const callPublishSeal = httpsCallable<PublishSealRequest, PublishSealResponse>(functions, 'publishSeal');
@@ -25,15 +27,22 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
     }
   }
 
-  function countDocuments(authUid: string, collectionName: string): Promise<number> {
-    return sendAs(authUid, async () => {
-      const snapshot = await getCount(queryByOwner(firestore, collectionName, authUid));
-      return snapshot.data().count;
-    });
+  function countDocuments(authUid: string, documentQuery: Query): Promise<number> {
+    return sendAs(authUid, async () => (await getCount(documentQuery)).data().count);
+  }
+
+  function queryDossiers(authUid: string, status: 'draft' | 'sealed'): Query {
+    return query(queryByOwner(firestore, 'dossiers', authUid), where('status', '==', status));
+  }
+
+  function queryEvents(authUid: string, eventTypes: string[]): Query {
+    return query(queryByOwner(firestore, 'events', authUid), where('eventType', 'in', eventTypes));
   }
 
   return {
-    saveNurse: (authUid, nurse) => sendAs(authUid, () => setDoc(doc(firestore, 'nurses', authUid), nurse)),
+    // The merge keeps the fields that a later version of the app has added.
+    saveNurse: (authUid, nurse) =>
+      sendAs(authUid, () => setDoc(doc(firestore, 'nurses', authUid), nurse, { merge: true })),
     saveDraft: (authUid, dossier) =>
       sendAs(authUid, () => setDoc(doc(firestore, 'dossiers', dossier.id), dossier)),
     deleteDraft: (authUid, dossierId) =>
@@ -46,20 +55,19 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
     fetchNurse: (authUid) =>
       sendAs(authUid, async () => {
         const snapshot = await getDoc(doc(firestore, 'nurses', authUid));
-        // A field added by a later version must not make the profile look absent.
-        return nurseSchema.strip().safeParse(snapshot.data()).data ?? null;
+        if (!snapshot.exists()) return null;
+        return nurseSchema.strip().safeParse(snapshot.data()).data ?? 'unsupported';
       }),
     fetchDrafts: (authUid, cursor) =>
-      sendAs(authUid, () => {
-        const drafts = query(queryByOwner(firestore, 'dossiers', authUid), where('status', '==', 'draft'));
-        return fetchPageById(drafts, draftDossierSchema.strip(), cursor);
-      }),
-    countSeals: (authUid) => countDocuments(authUid, 'seals'),
-    fetchSeals: (authUid, cursor) => sendAs(authUid, () => fetchSealPage(firestore, authUid, cursor)),
-    countEvents: (authUid) => countDocuments(authUid, 'events'),
-    fetchEvents: (authUid, cursor) =>
       sendAs(authUid, () =>
-        fetchPageById(queryByOwner(firestore, 'events', authUid), auditEventSchema, cursor),
+        fetchPageById(queryDossiers(authUid, 'draft'), draftDossierSchema.strip(), cursor),
       ),
+    countSealedDossiers: (authUid) => countDocuments(authUid, queryDossiers(authUid, 'sealed')),
+    fetchSeals: (authUid, cursor) => sendAs(authUid, () => fetchSealPage(firestore, authUid, cursor)),
+    fetchSealedDossiers: (authUid, cursor) =>
+      sendAs(authUid, () => fetchPageById(queryDossiers(authUid, 'sealed'), sealedDossierSchema, cursor)),
+    countEvents: (authUid) => countDocuments(authUid, queryEvents(authUid, AUDIT_EVENT_TYPES)),
+    fetchEvents: (authUid, cursor) =>
+      sendAs(authUid, () => fetchPageById(queryEvents(authUid, AUDIT_EVENT_TYPES), auditEventSchema, cursor)),
   };
 }

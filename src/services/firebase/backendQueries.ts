@@ -17,6 +17,7 @@ import {
 } from 'firebase/firestore/lite';
 import { z } from 'zod';
 
+import { parseSealedContent } from '../../utils/seal/seal';
 import { hex256Schema, idSchema, timestampSchema, verifyTokenSchema } from '../../utils/seal/v1/fields';
 import type { Page, ServerSeal } from './backendTypes';
 
@@ -24,18 +25,40 @@ import type { Page, ServerSeal } from './backendTypes';
 const SEAL_PAGE_SIZE = 25;
 const PAGE_SIZE = 200;
 
+const INVALID_HASH = '0'.repeat(64);
+
 /** A malformed field gets a value that fails verification, so the seal arrives as altered. */
 const sealDocumentSchema = z.object({
   dossierId: idSchema,
   verifyToken: verifyTokenSchema,
   receivedAt: z.instanceof(Timestamp),
   sealedAt: timestampSchema.nullable().catch(null),
-  fingerprint: hex256Schema.catch('0'.repeat(64)),
-  attestationFingerprint: hex256Schema.nullable().catch('0'.repeat(64)),
+  fingerprint: hex256Schema.catch(INVALID_HASH),
+  attestationFingerprint: hex256Schema.nullable().catch(INVALID_HASH),
 });
 type SealDocument = z.infer<typeof sealDocumentSchema>;
 
 const sealedContentSchema = z.string().catch('');
+
+/** Without its `seals` document a dossier has no `sealedAt`. It is listed at its creation time. */
+function readCreationTime(sealedContent: string): string {
+  const parsed = parseSealedContent(sealedContent);
+  return parsed.status === 'valid' ? parsed.content.dossier.createdAt : new Date(0).toISOString();
+}
+
+/** Turns a sealed dossier document into a seal that fails verification. */
+export const sealedDossierSchema = z
+  .object({ id: idSchema, verifyToken: verifyTokenSchema, sealedContent: sealedContentSchema })
+  .transform(({ id, verifyToken, sealedContent }): ServerSeal => ({
+    dossierId: id,
+    seal: {
+      sealedContent,
+      sealedAt: readCreationTime(sealedContent),
+      fingerprint: INVALID_HASH,
+      attestationFingerprint: null,
+      verifyToken,
+    },
+  }));
 
 export function queryByOwner(firestore: Firestore, collectionName: string, authUid: string): Query {
   return query(collection(firestore, collectionName), where('authUid', '==', authUid));
@@ -50,7 +73,7 @@ export async function fetchPageById<Item>(
   const start = cursor === null ? [] : [startAfter(cursor)];
   const { docs } = await getDocs(query(baseQuery, orderBy(documentId()), ...start, limit(PAGE_SIZE)));
   return {
-    items: docs.flatMap((snapshot) => schema.safeParse(snapshot.data()).data ?? []),
+    items: docs.flatMap((snapshot) => schema.safeParse({ ...snapshot.data(), id: snapshot.id }).data ?? []),
     cursor: docs.at(-1)?.id ?? cursor,
     hasMore: docs.length === PAGE_SIZE,
   };

@@ -41,11 +41,14 @@ export interface Backend {
   publishSeal(authUid: string, seal: Seal): Promise<void>;
   saveEvent(authUid: string, event: AuditEvent): Promise<void>;
 
-  fetchNurse(authUid: string): Promise<Nurse | null>;
+  /** `unsupported` when the profile exists and fails this version's schema. */
+  fetchNurse(authUid: string): Promise<Nurse | 'unsupported' | null>;
   fetchDrafts(authUid: string, cursor: string | null): Promise<Page<DraftDossier>>;
-  countSeals(authUid: string): Promise<number>;
+  countSealedDossiers(authUid: string): Promise<number>;
   /** In order of publication, so the last cursor later yields only the seals published since. */
   fetchSeals(authUid: string, cursor: string | null): Promise<Page<ServerSeal>>;
+  /** Reads the sealed dossiers without their `seals` documents, so every item fails verification. */
+  fetchSealedDossiers(authUid: string, cursor: string | null): Promise<Page<ServerSeal>>;
   countEvents(authUid: string): Promise<number>;
   fetchEvents(authUid: string, cursor: string | null): Promise<Page<AuditEvent>>;
 }

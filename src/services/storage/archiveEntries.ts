@@ -13,8 +13,9 @@ async function readEntries(
   dossierIds: string[],
 ): Promise<ArchiveEntry[]> {
   const entries = await reader.readRecords(ARCHIVE_ENTRY, dossierIds);
-  const idsWithoutEntry = dossierIds.filter((dossierId) => !entries.has(dossierId));
-  for (const [dossierId, dossier] of await reader.readRecords(DOSSIER, idsWithoutEntry)) {
+  // A seal whose format was unsupported when it arrived gets its summary once the app is updated.
+  const idsWithoutSummary = dossierIds.filter((dossierId) => !entries.get(dossierId)?.summary);
+  for (const [dossierId, dossier] of await reader.readRecords(DOSSIER, idsWithoutSummary)) {
     if (dossier.status !== 'sealed') continue;
     const check = checkDossierSeal(dossier.seal, dossierId, repository.getState().authUid);
     const entry = buildArchiveEntry(dossierId, dossier.seal, check.status === 'valid' ? check.content : null);

@@ -10,7 +10,7 @@ import { PENDING, type SyncItem } from '../../utils/sync/syncItem';
 import { enqueueItem, removeItem } from '../../utils/sync/syncQueue';
 import type { RandomSource } from '../device/types';
 import { generateHmacKey } from '../identifiers';
-import { ARCHIVE_ENTRY, buildWrite, DOSSIER, PROFILE } from './records';
+import { ARCHIVE_ENTRY, buildWrite, DOSSIER, PROFILE, PROFILE_COPY } from './records';
 import type { Change } from './repository';
 
 export interface SealedRecord {
@@ -44,7 +44,7 @@ export function withUpload(item: SyncItem, change: Change = {}): Change {
 
 export function buildProfileChange(nurse: Nurse): Change {
   return {
-    writes: [buildWrite(PROFILE, nurse.authUid, nurse)],
+    writes: [PROFILE, PROFILE_COPY].map((type) => buildWrite(type, nurse.authUid, nurse)),
     updateState: (state) => ({ ...state, nurse }),
   };
 }

@@ -2,8 +2,8 @@ import type { DraftRecord } from '../../utils/dossier/schema';
 import { checkDossierSeal } from '../../utils/sync/checkDossierSeal';
 import { PENDING, type SyncItem } from '../../utils/sync/syncItem';
 import { enqueueItem } from '../../utils/sync/syncQueue';
-import { buildSealItem } from './changes';
-import { DOSSIER, MANIFEST, PROFILE, QUEUE_BUCKET, type StoredDossier } from './records';
+import { buildProfileChange, buildSealItem } from './changes';
+import { DOSSIER, MANIFEST, PROFILE, PROFILE_COPY, QUEUE_BUCKET, type StoredDossier } from './records';
 import type { RecordReader } from './recordStore';
 import type { Repository } from './repository';
 
@@ -43,13 +43,20 @@ async function loadManifest(repository: Repository, reader: RecordReader): Promi
   return buckets.size === queueBucketIds.length ? draftIds : null;
 }
 
+async function loadProfile(repository: Repository, reader: RecordReader): Promise<void> {
+  const { authUid } = repository.getState();
+  const nurse = (await reader.readRecords(PROFILE, [authUid])).get(authUid);
+  if (nurse) return repository.setState({ nurse });
+  const copy = (await reader.readRecords(PROFILE_COPY, [authUid])).get(authUid);
+  if (copy) repository.stage(buildProfileChange(copy));
+}
+
 /** Fills the state with the profile, the drafts and the queue. It does not read the archive. */
 export async function loadState(repository: Repository, reader: RecordReader): Promise<void> {
-  const { authUid } = repository.getState();
   const draftIds = await loadManifest(repository, reader);
-  const profiles = await reader.readRecords(PROFILE, [authUid]);
+  await loadProfile(repository, reader);
   const dossiers = await reader.readRecords(DOSSIER, draftIds ?? (await reader.listIds(DOSSIER)));
-  repository.setState({ nurse: profiles.get(authUid) ?? null, drafts: selectDrafts(dossiers) });
+  repository.setState({ drafts: selectDrafts(dossiers) });
   if (draftIds !== null) return;
   const syncItems = rebuildSyncItems(repository, dossiers).reduce(
     enqueueItem,

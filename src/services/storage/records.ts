@@ -47,6 +47,8 @@ const manifestSchema = z.strictObject({
 /** This and the profile are stored by `authUid`. */
 export const MANIFEST = { prefix: 'manifest', schema: manifestSchema };
 export const PROFILE = { prefix: 'profile', schema: nurseSchema };
+/** The app cannot open without a profile, and the nurse may be offline when the first one is damaged. */
+export const PROFILE_COPY = { prefix: 'profileCopy', schema: nurseSchema };
 export const QUEUE_BUCKET = { prefix: 'queue', schema: z.array(syncItemSchema) };
 /** By dossier id. */
 export const DOSSIER = { prefix: 'dossier', schema: storedDossierSchema };

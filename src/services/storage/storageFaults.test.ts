@@ -130,10 +130,18 @@ describe('an unreadable record', () => {
     expect(store.getState().drafts[OTHER_ID]?.dossier).toEqual(draft);
   });
 
-  test('comes back from the server when it is the profile', async () => {
-    const { store } = await restartWithDamage(`profile/${AUTH_UID}`, { isOnline: true });
+  test('comes back from its local copy when it is the profile', async () => {
+    const { store } = await restartWithDamage(`profile/${AUTH_UID}`, { isOnline: false });
 
     expect(store.getState().nurse).toEqual(buildNurse());
+  });
+
+  test('comes back from the server when it is the profile and its local copy', async () => {
+    const { device, store } = await restartWithDamage(`profileCopy/${AUTH_UID}`, { isOnline: true });
+    await store.close();
+    getRawDatabase(device).set(`profile/${AUTH_UID}`, DAMAGED_TEXT);
+
+    expect((await startAccount(device)).getState().nurse).toEqual(buildNurse());
   });
 
   test('comes back from the server when it is a seal', async () => {

@@ -2,7 +2,7 @@ import type { RandomSource } from '../device/types';
 import { buildProgressChange } from '../storage/changes';
 import type { Repository } from '../storage/repository';
 import type { RequestSender } from './requestSender';
-import { restoreEvents, restoreSeals } from './restoreArchive';
+import { restoreEvents, restoreOrphanedDossiers, restoreSeals } from './restoreArchive';
 import { restoreDrafts } from './restoreDrafts';
 import { restoreProfile } from './restoreProfile';
 import type { TaskResult } from './retryingTask';
@@ -20,13 +20,17 @@ export async function restoreAccount(
   const isFirstPass = !restoreProgress.isComplete || restoreStatus !== 'complete';
   if (isFirstPass) repository.setState({ restoreStatus: 'running' });
   try {
-    await restoreProfile(repository, sender);
+    if ((await restoreProfile(repository, sender)) === 'unsupported') {
+      repository.setState({ restoreStatus: 'unsupported' });
+      return 'done';
+    }
     await restoreDrafts(repository, sender, random);
     if (isFirstPass) {
-      const serverSealCount = await sender.send((backend, authUid) => backend.countSeals(authUid));
+      const serverSealCount = await sender.send((backend, authUid) => backend.countSealedDossiers(authUid));
       repository.setState({ serverSealCount });
     }
     await restoreSeals(repository, sender);
+    if (isFirstPass) await restoreOrphanedDossiers(repository, sender);
     await restoreEvents(repository, sender);
   } catch {
     // The sender and the repository have put the cause in the state.

@@ -105,6 +105,17 @@ test('never replaces a good local seal with an altered one', async () => {
   expect((await store.actions.readSealedDossier(DOSSIER_ID)).seal).toEqual(seal);
 });
 
+test('stops reporting as refused a seal that it finds on the server', async () => {
+  const device = createTestDevice();
+  device.backend.setRole(AUTH_UID, false);
+  const store = await startAccount(device);
+  setServerSeal(device.backend, DOSSIER_ID, await sealOwnDraft(store));
+
+  await store.actions.syncNow();
+
+  expect(store.getState().syncItems).toEqual([]);
+});
+
 test('picks up the audit events of another phone, page by page', async () => {
   const backend = createBackendWithFiveSeals();
   const [first, second] = [

@@ -1,5 +1,7 @@
+import type { Seal } from '../../utils/seal/seal';
 import { checkDossierSeal } from '../../utils/sync/checkDossierSeal';
 import type { RestoreProgress } from '../../utils/sync/restoreProgress';
+import type { SyncItem } from '../../utils/sync/syncItem';
 import type { ServerSeal } from '../firebase/backendTypes';
 import { buildAuditEventWrites } from '../storage/auditEvents';
 import { buildProgressChange } from '../storage/changes';
@@ -7,7 +9,16 @@ import { buildIncomingSealChange } from '../storage/incomingSeal';
 import { DOSSIER } from '../storage/records';
 import type { RecordReader } from '../storage/recordStore';
 import type { Change, Repository } from '../storage/repository';
+import { fetchAllPages } from './fetchAllPages';
 import type { RequestSender } from './requestSender';
+
+/** Finding a seal on the server acknowledges its upload, which a nurse without the role cannot repeat. */
+function buildPublishedChange({ verifyToken }: Seal): Change {
+  const isPublished = (item: SyncItem): boolean => item.kind === 'seal' && item.verifyToken === verifyToken;
+  return {
+    updateState: (state) => ({ ...state, syncItems: state.syncItems.filter((item) => !isPublished(item)) }),
+  };
+}
 
 async function buildSealChanges(
   repository: Repository,
@@ -18,8 +29,13 @@ async function buildSealChanges(
   const dossierIds = serverSeals.map(({ dossierId }) => dossierId);
   const storedDossiers = await reader.readRecords(DOSSIER, dossierIds);
   return serverSeals.flatMap(({ dossierId, seal }) => {
-    const incoming = { dossierId, authUid, seal, check: checkDossierSeal(seal, dossierId, authUid) };
-    return buildIncomingSealChange(incoming, storedDossiers.get(dossierId), deviceId) ?? [];
+    const check = checkDossierSeal(seal, dossierId, authUid);
+    const change = buildIncomingSealChange(
+      { dossierId, authUid, seal, check },
+      storedDossiers.get(dossierId),
+      deviceId,
+    );
+    return change ?? (check.status === 'valid' ? buildPublishedChange(seal) : []);
   });
 }
 
@@ -56,6 +72,16 @@ export async function restoreSeals(repository: Repository, sender: RequestSender
     );
     if (!page.hasMore) return;
   }
+}
+
+/** Adds, as altered, the sealed dossiers whose `seals` document is missing or malformed. */
+export async function restoreOrphanedDossiers(repository: Repository, sender: RequestSender): Promise<void> {
+  const { serverSealCount, restoreProgress } = repository.getState();
+  if (restoreProgress.fetchedSealCount >= (serverSealCount ?? 0)) return;
+  const serverSeals = await fetchAllPages((cursor) =>
+    sender.send((backend, authUid) => backend.fetchSealedDossiers(authUid, cursor)),
+  );
+  await repository.commit((reader) => buildSealChanges(repository, reader, serverSeals));
 }
 
 /** Events carry no server time, so all are fetched again when the server holds more than is known here. */

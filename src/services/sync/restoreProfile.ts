@@ -4,14 +4,22 @@ import { buildProfileChange, withUpload } from '../storage/changes';
 import type { Repository } from '../storage/repository';
 import type { RequestSender } from './requestSender';
 
-/** The latest edit wins, whichever device made it. */
-export async function restoreProfile(repository: Repository, sender: RequestSender): Promise<void> {
+/**
+ * The latest edit wins, whichever device made it. Resolves to `unsupported` when the only profile is
+ * one that this version cannot read: setting up a new one would overwrite it.
+ */
+export async function restoreProfile(
+  repository: Repository,
+  sender: RequestSender,
+): Promise<'done' | 'unsupported'> {
   const serverNurse = await sender.send((backend, authUid) => backend.fetchNurse(authUid));
   const { nurse, authUid, syncItems } = repository.getState();
-  if (serverNurse === null) return;
+  if (serverNurse === null) return 'done';
+  if (serverNurse === 'unsupported') return nurse === null ? 'unsupported' : 'done';
   const comparison = nurse === null ? 'server_wins' : compareVersions(nurse, serverNurse);
   if (comparison === 'server_wins') repository.save(buildProfileChange(serverNurse));
   if (comparison === 'local_wins' && !syncItems.some(({ id }) => id === authUid)) {
     repository.save(withUpload({ kind: 'profile', id: authUid, ...PENDING }));
   }
+  return 'done';
 }

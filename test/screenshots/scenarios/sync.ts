@@ -6,6 +6,7 @@ import { getButton, signInWithPassword } from '../../e2e/pages/accountPage';
 import { createDossier, getVisibleText } from '../../e2e/pages/dossierPage';
 import { openSyncStatus, waitUntilSynced } from '../../e2e/pages/syncPage';
 import { openApp, openSignedOutApp } from '../../e2e/support/openApp';
+import { createAccount } from '../../support/accounts';
 import type { Camera } from '../camera';
 
 const RECORDS = {
@@ -45,6 +46,16 @@ export async function captureQueue({ captureScreen }: Camera): Promise<void> {
   await captureScreen(page, 'home-refused');
 }
 
+export async function captureUpload({ captureScreen }: Camera): Promise<void> {
+  const { page, setDevice } = await openApp({ ...RECORDS, device: { isOffline: true } });
+  await openSyncStatus(page, 'Hors ligne');
+  // The seal gets no answer, so it stays in the queue.
+  await page.route(/publishSeal/, () => {});
+  await setDevice({ isOffline: false });
+  await getVisibleText(page, 'Envoi en cours').waitFor();
+  await captureScreen(page, 'sync-sending');
+}
+
 export async function captureStorageFaults({ captureScreen }: Camera): Promise<void> {
   const { page, setDevice, reload, account, drafts } = await openApp(RECORDS);
   const databaseName = `egard.account.${account.authUid}.0`;
@@ -82,9 +93,21 @@ export async function captureRestore({ captureScreen }: Camera): Promise<void> {
   await signInWithPassword(page, account);
   await getVisibleText(page, '25 sur 30').waitFor();
   await captureScreen(page, 'restore-running');
+  await openSyncStatus(page, 'Restauration');
+  await captureScreen(page, 'sync-restoring');
+  await getButton(page, 'Retour').click();
 
   await (await secondPageRoute).abort();
   await page.route(/:runQuery/, (route) => route.abort());
   await getVisibleText(page, 'Restauration interrompue').waitFor();
   await captureScreen(page, 'restore-interrupted');
+}
+
+export async function captureUnsupportedProfile({ captureScreen }: Camera): Promise<void> {
+  const account = await createAccount();
+  await adminFirestore.doc(`nurses/${account.authUid}`).set({ authUid: account.authUid });
+  const { page } = await openSignedOutApp();
+  await signInWithPassword(page, account);
+  await getVisibleText(page, 'Mettez Égard à jour').waitFor();
+  await captureScreen(page, 'restore-unsupported');
 }
