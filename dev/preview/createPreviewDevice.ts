@@ -4,7 +4,11 @@ import { randomSource } from '../../src/services/device/random';
 import type { DeviceServices } from '../../src/services/device/types';
 import { createFailureInjector } from '../../test/fakes/device/failureInjector';
 import { createFakeBrightness } from '../../test/fakes/device/fakeOutputs';
-import { createFakeBackgroundTask, createFakeScreenPrivacy } from '../../test/fakes/device/fakeSystem';
+import {
+  createFakeBackgroundTask,
+  createFakeKeepAwake,
+  createFakeScreenPrivacy,
+} from '../../test/fakes/device/fakeSystem';
 import { createJavaScriptKeyDerivation } from '../../test/fakes/device/javaScriptKeyDerivation';
 import { createFakeAudio } from './fakes/audio';
 import { previewDocumentPicker, previewFiles } from './fakes/previewFiles';
@@ -36,6 +40,7 @@ export function createPreviewDevice(): DeviceServices {
     location: previewLocation,
     linking: previewLinking,
     brightness: createFakeBrightness(createFailureInjector()),
+    keepAwake: createFakeKeepAwake(),
     network: createPreviewNetwork(),
     appState: createPreviewAppState(),
     localAuthentication: previewLocalAuthentication,

@@ -32,6 +32,20 @@ test('shows the timer and the privacy hint while recording', async () => {
   expect(screen.getByText(/^Do not dictate names/)).toBeOnTheScreen();
 });
 
+test('keeps the screen on while recording', async () => {
+  const { keepAwake } = await startRecording();
+
+  expect(keepAwake.isScreenKeptOn).toBe(true);
+});
+
+test('lets the screen sleep after the recording', async () => {
+  const { keepAwake } = await startRecording();
+
+  await pressButton('Cancel');
+
+  expect(keepAwake.isScreenKeptOn).toBe(false);
+});
+
 test('appends the transcript to what was typed during the recording', async () => {
   await startRecording();
   fireEvent.changeText(screen.getByLabelText('Context notes'), 'Tapé pendant.');

@@ -29,7 +29,7 @@ export interface Recorder {
   retrySave(): Promise<void>;
 }
 
-type RecorderServices = Pick<Services, 'audio' | 'appState' | 'clock' | 'random'>;
+type RecorderServices = Pick<Services, 'audio' | 'appState' | 'clock' | 'keepAwake' | 'random'>;
 
 export function createRecorder(
   accountStore: AccountStore,
@@ -91,11 +91,14 @@ export function createRecorder(
     const unsubscribe = services.appState.subscribe((status) => {
       if (status === 'background') void endRecording('interrupted');
     });
+    // The screen's automatic lock would interrupt the recording, since nobody touches the screen meanwhile.
+    const releaseScreen = services.keepAwake.keepScreenOn();
     session = {
       recording,
       stopMonitoring() {
         clearInterval(timer);
         unsubscribe();
+        releaseScreen();
       },
     };
     setState({ status: 'recording', durationMs: 0, level: 0 });

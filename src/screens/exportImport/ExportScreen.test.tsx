@@ -61,6 +61,24 @@ test('refuses a confirmation that differs', async () => {
   expect(screen.getByText('The two passphrases differ.')).toBeOnTheScreen();
 });
 
+test('keeps the screen on while exporting', async () => {
+  const { keepAwake, keyDerivation } = await openExport();
+  keyDerivation.deriveScryptKey = () => new Promise(() => {});
+
+  await submitPassphrase();
+
+  expect(keepAwake.isScreenKeptOn).toBe(true);
+});
+
+test('lets the screen sleep once the export is ready', async () => {
+  const { keepAwake } = await openExport();
+
+  await submitPassphrase();
+  await screen.findByRole('button', { name: 'Save or send' });
+
+  expect(keepAwake.isScreenKeptOn).toBe(false);
+});
+
 test('shares a file that opens with the typed passphrase', async () => {
   const { sharing } = await openExport();
 

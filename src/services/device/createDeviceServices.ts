@@ -7,6 +7,7 @@ import { createClock } from './clock';
 import { databaseService } from './databases';
 import { documentPicker } from './documentPicker';
 import { fileService } from './files';
+import { createKeepAwakeService } from './keepAwake';
 import { keyDerivation } from './keyDerivation';
 import { linkingService } from './linking';
 import { localAuthentication } from './localAuthentication';
@@ -36,6 +37,7 @@ export function createDeviceServices(): DeviceServices {
     clipboard: clipboardService,
     linking: linkingService,
     brightness: createBrightnessService(),
+    keepAwake: createKeepAwakeService(),
     network: networkService,
     appState: createAppStateService(),
     localAuthentication,

@@ -109,6 +109,11 @@ export interface BrightnessService {
   restoreBrightness(): Promise<void>;
 }
 
+export interface KeepAwakeService {
+  /** Suspends the screen's automatic lock until the returned function is called. */
+  keepScreenOn(): () => void;
+}
+
 export interface NetworkService {
   /** Connectivity is a hint that can be wrong: it triggers requests and never gates them. */
   subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
@@ -201,6 +206,7 @@ export interface DeviceServices {
   clipboard: ClipboardService;
   linking: LinkingService;
   brightness: BrightnessService;
+  keepAwake: KeepAwakeService;
   network: NetworkService;
   appState: AppStateService;
   localAuthentication: LocalAuthentication;

@@ -31,6 +31,7 @@ export interface FakeDeviceServices extends DeviceServices {
   clipboard: outputs.FakeClipboard;
   linking: outputs.FakeLinking;
   brightness: outputs.FakeBrightness;
+  keepAwake: system.FakeKeepAwake;
   location: system.FakeLocation;
   network: system.FakeNetwork;
   appState: system.FakeAppState;
@@ -69,6 +70,7 @@ export function createFakeDeviceServices({
     clipboard: outputs.createFakeClipboard(failures),
     linking: outputs.createFakeLinking(failures),
     brightness: outputs.createFakeBrightness(failures),
+    keepAwake: system.createFakeKeepAwake(),
     location: system.createFakeLocation(),
     network: system.createFakeNetwork(),
     appState: system.createFakeAppState(),

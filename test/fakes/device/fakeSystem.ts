@@ -2,6 +2,7 @@ import type {
   AppStateService,
   AppStatus,
   BackgroundTaskService,
+  KeepAwakeService,
   LocalAuthentication,
   LocationService,
   NetworkService,
@@ -101,4 +102,19 @@ export function createFakeBackgroundTask(): FakeBackgroundTask {
     },
   };
   return backgroundTask;
+}
+
+export interface FakeKeepAwake extends KeepAwakeService {
+  isScreenKeptOn: boolean;
+}
+
+export function createFakeKeepAwake(): FakeKeepAwake {
+  const keepAwake: FakeKeepAwake = {
+    isScreenKeptOn: false,
+    keepScreenOn() {
+      keepAwake.isScreenKeptOn = true;
+      return () => void (keepAwake.isScreenKeptOn = false);
+    },
+  };
+  return keepAwake;
 }
