@@ -1,6 +1,14 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  type FocusEvent,
+  Platform,
+  Pressable,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
 import { AppText } from './AppText';
 import { FieldMessage, type FieldMessages } from './FieldMessage';
@@ -50,6 +58,15 @@ export function TextField({
     if (!isTooLong) onChangeText(text);
   }
 
+  function handleFocus(event: FocusEvent): void {
+    setIsFocused(true);
+    // iOS applies `selectTextOnFocus` only in `focus()`, which `autoFocus` does not call.
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+      inputRef.current?.setSelection(0, inputProps.value.length);
+    }
+    onFocus?.(event);
+  }
+
   return (
     <View style={styles.field}>
       <View
@@ -73,6 +90,8 @@ export function TextField({
             autoComplete="off"
             placeholderTextColor={colors.muted}
             cursorColor={colors.primary}
+            // An iOS number pad has no return key. React Native adds one above it, by default in English.
+            inputAccessoryViewButtonLabel={t(onNext ? 'common.nextField' : 'common.endInput')}
             {...(onNext && {
               returnKeyType: 'next',
               submitBehavior: 'submit',
@@ -83,10 +102,7 @@ export function TextField({
             aria-label={label}
             accessibilityHint={visibleError ?? hint}
             onChangeText={handleChangeText}
-            onFocus={(event) => {
-              setIsFocused(true);
-              onFocus?.(event);
-            }}
+            onFocus={handleFocus}
             onBlur={(event) => {
               setIsFocused(false);
               onBlur?.(event);

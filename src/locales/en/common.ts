@@ -9,6 +9,8 @@ export const common: typeof frenchStrings = {
   cancel: 'Cancel',
   continue: 'Continue',
   confirm: 'Confirm',
+  nextField: 'Next',
+  endInput: 'Done',
   save: 'Save',
   edit: 'Change',
   retry: 'Try again',

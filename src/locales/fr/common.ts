@@ -7,6 +7,8 @@ export const common = {
   cancel: 'Annuler',
   continue: 'Continuer',
   confirm: 'Confirmer',
+  nextField: 'Suivant',
+  endInput: 'OK',
   save: 'Enregistrer',
   edit: 'Modifier',
   retry: 'Réessayer',
