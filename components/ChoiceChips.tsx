@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { SPACING } from './theme/tokens';
+import { useIsTextLarge } from './theme/useIsTextLarge';
 import { Touchable } from './Touchable';
 import { useChoiceStyle } from './useChoiceStyle';
 
@@ -39,6 +40,8 @@ interface ChoiceChipsProps<Value> {
   onChange(value: Value): void;
   /** Lays the options out in two equal columns, for long labels. */
   isGrid?: boolean;
+  /** For a horizontal scroll view, where Yoga's rounding can otherwise wrap the last option. */
+  isSingleLine?: boolean;
 }
 
 /** A single choice among short options. Two options share the width equally. */
@@ -48,15 +51,18 @@ export function ChoiceChips<Value>({
   value,
   onChange,
   isGrid = false,
+  isSingleLine = false,
 }: ChoiceChipsProps<Value>): ReactNode {
+  // Half of the width cannot hold a long word in large text.
+  const hasEqualWidth = !useIsTextLarge() && (isGrid || options.length === 2);
   return (
-    <View role="radiogroup" aria-label={label} style={styles.group}>
+    <View role="radiogroup" aria-label={label} style={[styles.group, !isSingleLine && styles.wrapping]}>
       {options.map((option) => (
         <Chip
           key={option.label}
           label={option.label}
           isSelected={option.value === value}
-          hasEqualWidth={isGrid || options.length === 2}
+          hasEqualWidth={hasEqualWidth}
           onPress={() => onChange(option.value)}
         />
       ))}
@@ -65,7 +71,8 @@ export function ChoiceChips<Value>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  group: { flexDirection: 'row', gap: SPACING.sm },
+  wrapping: { flexWrap: 'wrap' },
   chip: { maxWidth: '100%' },
   equalChip: { flexGrow: 1, flexBasis: '40%' },
   content: {

@@ -1,5 +1,5 @@
 import { createContext, type ReactNode, useContext, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,9 +8,7 @@ import { Heading } from './Heading';
 import { KeyboardClearanceContext } from './keyboardClearance';
 import { SPACING } from './theme/tokens';
 import { useColors } from './theme/useColors';
-
-/** From this text size on, pinned buttons would hide the content, so they scroll with it. */
-const LARGE_FONT_SCALE = 1.5;
+import { useIsTextLarge } from './theme/useIsTextLarge';
 
 /** A message that every screen shows under its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -40,7 +38,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const banner = useContext(ScreenBannerContext);
-  const { fontScale } = useWindowDimensions();
+  const isTextLarge = useIsTextLarge();
   const [footerHeight, setFooterHeight] = useState(0);
   const [keyboardClearance, setKeyboardClearance] = useState(0);
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -48,7 +46,8 @@ export function Screen({
   // A rule above the footer shows that the content continues below it.
   const isOverflowing = contentHeight - SPACING.xl > viewportHeight;
   const bottomInset = hasTabBar ? 0 : insets.bottom;
-  const isFooterPinned = Boolean(footer) && (fontScale < LARGE_FONT_SCALE || !isScrollable);
+  // Large pinned buttons would hide the content, so they scroll with it.
+  const isFooterPinned = Boolean(footer) && (!isTextLarge || !isScrollable);
 
   const titleBlock = title !== undefined && (
     <View style={styles.titleBlock}>

@@ -7,7 +7,7 @@ export const RegisterSheetContext = createContext<(() => () => void) | null>(nul
 
 /**
  * Draws sheets above its children, inside the React tree, where the app lock can cover them.
- * While one is open, TalkBack skips the children; VoiceOver does so by itself.
+ * While one is open, screen readers skip the children: an iOS modal view hides only its siblings.
  */
 export function SheetHost({ children }: PropsWithChildren): ReactNode {
   const [openSheetCount, setOpenSheetCount] = useState(0);
@@ -21,6 +21,7 @@ export function SheetHost({ children }: PropsWithChildren): ReactNode {
         <View
           style={styles.content}
           collapsable={false}
+          accessibilityElementsHidden={openSheetCount > 0}
           importantForAccessibility={openSheetCount > 0 ? 'no-hide-descendants' : 'auto'}
         >
           {children}

@@ -5,21 +5,23 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { rowStyles } from './rowStyles';
 import { type ColorRole, SPACING, type TextVariant } from './theme/tokens';
+import { useIsTextLarge } from './theme/useIsTextLarge';
 
 interface ValueRowProps {
   label: string;
   value: string;
   valueVariant?: TextVariant;
   valueColor?: ColorRole;
-  /** A link on the right. Screen readers hear "`action.label`, `label`". */
+  /** A link on the right, or below in large text. Screen readers hear "`action.label`, `label`". */
   action?: { label: string; onPress(): void };
 }
 
 /** A row of a `Card`: a label, its value and a link to change it. */
 export function ValueRow({ label, value, valueVariant, valueColor, action }: ValueRowProps): ReactNode {
+  const isTextLarge = useIsTextLarge();
   return (
-    <View style={[rowStyles.row, action && styles.rowWithAction]}>
-      <View style={rowStyles.texts} accessible>
+    <View style={isTextLarge ? styles.stack : [rowStyles.row, action && styles.rowWithAction]}>
+      <View style={!isTextLarge && rowStyles.texts} accessible>
         <AppText variant="secondary" color="muted">
           {label}
         </AppText>
@@ -28,7 +30,7 @@ export function ValueRow({ label, value, valueVariant, valueColor, action }: Val
         </AppText>
       </View>
       {action && (
-        <View style={styles.action}>
+        <View style={isTextLarge ? styles.stackedAction : styles.action}>
           <Button
             variant="text"
             label={action.label}
@@ -44,4 +46,6 @@ export function ValueRow({ label, value, valueVariant, valueColor, action }: Val
 const styles = StyleSheet.create({
   rowWithAction: { paddingRight: SPACING.xs, gap: 0 },
   action: { maxWidth: '50%' },
+  stack: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  stackedAction: { alignItems: 'flex-start', marginLeft: -SPACING.md },
 });

@@ -26,7 +26,13 @@ export function OutcomeFilter({ outcome, onChange }: OutcomeFilterProps): ReactN
       style={styles.bleed}
       contentContainerStyle={styles.content}
     >
-      <ChoiceChips label={t('archive.filter.label')} options={options} value={outcome} onChange={onChange} />
+      <ChoiceChips
+        isSingleLine
+        label={t('archive.filter.label')}
+        options={options}
+        value={outcome}
+        onChange={onChange}
+      />
     </ScrollView>
   );
 }

@@ -8,5 +8,5 @@ export type CaptureRoutes = {
 };
 
 export function renderCaptureScreens(): ReactNode {
-  return <Stack.Screen name="IdScan" component={IdScanScreen} options={{ animation: 'slide_from_bottom' }} />;
+  return <Stack.Screen name="IdScan" component={IdScanScreen} />;
 }
