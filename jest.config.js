@@ -31,7 +31,11 @@ function buildPhoneProject(platform) {
     // Added to the preset's transforms, which skip the .mjs file that Firebase imports.
     transform: { '\\.mjs$': '<rootDir>/test/setup/transformWithEsbuild.js' },
     testMatch: ['<rootDir>/{components,src}/**/*.test.tsx', '<rootDir>/src/services/device/**/*.test.ts'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/mockNativeViews.js'],
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/setup/mockNativeViews.js',
+      '<rootDir>/test/setup/unmountAfterTest.js',
+    ],
   };
 }
 

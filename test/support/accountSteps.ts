@@ -3,7 +3,9 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { act } from 'react';
 
+import { LOCK_TIMEOUT_MS } from '../../src/utils/auth/appLock';
 import type { Point } from '../../src/utils/signature/strokes';
+import type { FakeServices } from './createFakeServices';
 
 /** Steps of the sign-in and profile screens, for the screen tests. */
 
@@ -46,6 +48,16 @@ export async function signOut(): Promise<void> {
   await pressButton('Sign out');
   await confirmSignOut();
   await screen.findByLabelText('Email address');
+}
+
+/** Returns from a long stay in the background, and refuses the unlock prompt. */
+export async function lockApp(services: FakeServices): Promise<void> {
+  services.localAuthentication.isAccepted = false;
+  await act(async () => {
+    services.appState.setStatus('background');
+    services.clock.advanceByMs(LOCK_TIMEOUT_MS);
+    services.appState.setStatus('active');
+  });
 }
 
 /** `points` are in the signature's coordinate space. */

@@ -1,18 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { fillField, openProfile, pressButton, submitPassword } from '../../../test/support/accountSteps';
-import { createFakeServices, type FakeServices } from '../../../test/support/createFakeServices';
+import {
+  fillField,
+  lockApp,
+  openProfile,
+  pressButton,
+  submitPassword,
+} from '../../../test/support/accountSteps';
+import { createFakeServices } from '../../../test/support/createFakeServices';
 import { FAKE_ACCOUNT, renderApp } from '../../../test/support/renderApp';
-import { LOCK_TIMEOUT_MS } from '../../utils/auth/appLock';
-
-async function lockApp(services: FakeServices): Promise<void> {
-  services.localAuthentication.isAccepted = false;
-  await act(async () => {
-    services.appState.setStatus('background');
-    services.clock.advanceByMs(LOCK_TIMEOUT_MS);
-    services.appState.setStatus('active');
-  });
-}
 
 test('the app is locked at start', async () => {
   const services = createFakeServices();
