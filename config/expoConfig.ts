@@ -2,8 +2,10 @@ import type { ExpoConfig } from 'expo/config';
 
 import { DARK_COLORS, LIGHT_COLORS } from '../components/theme/tokens';
 import { version } from '../package.json';
+import { disableUrlCache } from './disableUrlCache';
 import { BLOCKED_ANDROID_PERMISSIONS, PERMISSION_TEXTS } from './permissions';
 
+const APPLICATION_NAME = 'Égard';
 const APPLICATION_ID = 'fr.egard.app';
 /** Required by react-native-vision-camera. */
 const ANDROID_MIN_SDK_VERSION = 26;
@@ -41,8 +43,8 @@ function buildPlugins(assetDirectory: string): ExpoConfig['plugins'] {
 /** The native configuration. `repositoryRoot` is relative to the Expo project that uses it. */
 export function buildExpoConfig(repositoryRoot: string): ExpoConfig {
   const assetDirectory = `${repositoryRoot}/assets`;
-  return {
-    name: 'Égard',
+  return disableUrlCache({
+    name: APPLICATION_NAME,
     slug: 'egard',
     version,
     platforms: ['ios', 'android'],
@@ -54,6 +56,8 @@ export function buildExpoConfig(repositoryRoot: string): ExpoConfig {
     ios: {
       bundleIdentifier: APPLICATION_ID,
       infoPlist: {
+        // It defaults to the Xcode product name, from which Expo strips the accented letter: "gard".
+        CFBundleName: APPLICATION_NAME,
         CFBundleDevelopmentRegion: 'fr',
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
         ...PERMISSION_TEXTS.fr,
@@ -71,5 +75,5 @@ export function buildExpoConfig(repositoryRoot: string): ExpoConfig {
       blockedPermissions: BLOCKED_ANDROID_PERMISSIONS,
     },
     plugins: buildPlugins(assetDirectory),
-  };
+  });
 }

@@ -98,6 +98,10 @@ test('refuses clear HTTP to the internet on iOS', () => {
   expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
 });
 
+test('keeps the accented initial in the iOS bundle name', () => {
+  expect(ios.infoPlist.CFBundleName).toBe('Égard');
+});
+
 test('fails without the build settings', () => {
   expect(runExpoConfig({})).toMatchObject({
     status: 1,
