@@ -103,7 +103,16 @@ describe('attestation d’intervention', () => {
     expect(text).not.toContain('Se déplace');
   });
 
-  test('asks for the removal of a prosthesis that was recorded', () => {
-    expect(renderText(buildDoctorCalledDraft({ batteryProsthesis: true }))).toContain('doit être retirée');
+  test.each([true, null])(
+    'asks for the removal of a prosthesis when the answer is %s',
+    (batteryProsthesis) => {
+      expect(renderText(buildDoctorCalledDraft({ batteryProsthesis }))).toContain('doit être retirée');
+    },
+  );
+
+  test('omits the removal sentence when there is no prosthesis', () => {
+    expect(renderText(buildDoctorCalledDraft({ batteryProsthesis: false }))).not.toContain(
+      'doit être retirée',
+    );
   });
 });

@@ -64,7 +64,7 @@ function listStatements(values: AttestationValues): string[] {
 
 function renderStatements(values: AttestationValues): Html {
   const prosthesisNotice = html`<p class="prosthesis"><strong>${attestation.prosthesisRemoval}</strong></p>`;
-  const needsProsthesisNotice = values.outcome === 'certified' || values.batteryProsthesis === true;
+  const needsProsthesisNotice = values.outcome === 'certified' || values.batteryProsthesis !== false;
   return html`<section class="statements">
     <h2>${attestation.statements.heading}</h2>
     ${renderList('', listStatements(values))} ${needsProsthesisNotice ? prosthesisNotice : null}
