@@ -17,13 +17,14 @@ export function buildToken(index: number): string {
 /** A certification whose id and token derive from `index`. */
 export function buildEntry(
   index: number,
-  summary: Partial<Summary> = {},
+  { supersededToken = null, ...summary }: Partial<Summary & Pick<ArchiveEntry, 'supersededToken'>> = {},
   sealedAt = SEALED_AT,
 ): ArchiveEntry {
   return {
     dossierId: buildDossierId(index),
     verifyToken: buildToken(index),
     sealedAt,
+    supersededToken,
     summary: {
       outcome: 'certified',
       interventionAt: '2027-01-10T03:02:00+01:00',
@@ -32,7 +33,6 @@ export function buildEntry(
       usageName: '',
       firstNames: 'Jeanne',
       cityName: 'Saint-Flour',
-      supersededToken: null,
       sourceDossierId: null,
       ...summary,
     },

@@ -27,7 +27,7 @@ function describeStatus(t: TFunction, item: ArchiveItem, publicationState: Publi
   const isRefused = publicationState === 'refused';
   const labels = [
     outcome.label,
-    summary.supersededToken !== null && t('archive.tags.correction'),
+    item.supersededToken !== null && t('archive.tags.correction'),
     isDuplicate && t('archive.tags.duplicate'),
     publicationState !== 'published' && t(isRefused ? 'archive.tags.phoneOnly' : 'archive.tags.pending'),
   ];

@@ -10,6 +10,7 @@ export const archiveEntrySchema = z.strictObject({
   dossierId: idSchema,
   verifyToken: verifyTokenSchema,
   sealedAt: timestampSchema,
+  supersededToken: verifyTokenSchema.nullable(),
   /** Null when the seal is altered or has an unsupported format version. */
   summary: z
     .strictObject({
@@ -21,17 +22,13 @@ export const archiveEntrySchema = z.strictObject({
       usageName: z.string(),
       firstNames: z.string(),
       cityName: z.string(),
-      supersededToken: verifyTokenSchema.nullable(),
       sourceDossierId: idSchema.nullable(),
     })
     .nullable(),
 });
 export type ArchiveEntry = z.infer<typeof archiveEntrySchema>;
 
-function summarizeContent(
-  { dossier, supersededToken }: SealContent,
-  sealedAt: string,
-): ArchiveEntry['summary'] {
+function summarizeContent({ dossier }: SealContent, sealedAt: string): ArchiveEntry['summary'] {
   if (dossier.outcome === null) return null;
   const { surname, usageName, firstNames } =
     dossier.outcome === 'refused' ? { surname: '', usageName: '', firstNames: '' } : dossier.deceased;
@@ -43,13 +40,24 @@ function summarizeContent(
     usageName,
     firstNames,
     cityName: dossier.deathCity.name,
-    supersededToken,
     sourceDossierId: dossier.sourceDossierId,
   };
+}
+
+/** Reads the token of a seal that failed `checkSeal`, so that the dossier it corrects stays superseded. */
+function findSupersededToken(sealedContent: string): string | null {
+  return /"supersededToken":"([\w-]{22})"/.exec(sealedContent)?.[1] ?? null;
 }
 
 /** `content` is null for a seal that failed `checkSeal`. */
 export function buildArchiveEntry(dossierId: string, seal: Seal, content: SealContent | null): ArchiveEntry {
   const { verifyToken, sealedAt } = seal;
-  return { dossierId, verifyToken, sealedAt, summary: content && summarizeContent(content, sealedAt) };
+  const supersededToken = content ? content.supersededToken : findSupersededToken(seal.sealedContent);
+  return {
+    dossierId,
+    verifyToken,
+    sealedAt,
+    supersededToken,
+    summary: content && summarizeContent(content, sealedAt),
+  };
 }

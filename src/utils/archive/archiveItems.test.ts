@@ -1,6 +1,12 @@
-import { buildEntry, buildToken } from '../../../test/builders/archive';
+import {
+  buildCorrectionDraft,
+  buildEntry,
+  buildToken,
+  readSealContent,
+} from '../../../test/builders/archive';
+import { buildSeal } from '../../../test/builders/dossiers';
 import { buildDossierId } from '../../../test/support/testDevice';
-import type { ArchiveEntry } from './archiveEntry';
+import { type ArchiveEntry, buildArchiveEntry } from './archiveEntry';
 import { linkArchiveEntries } from './archiveItems';
 import { buildArchiveRows, listArchivePeriods } from './archiveRows';
 
@@ -55,6 +61,22 @@ test('lists a seal that failed verification under its sealing time', () => {
   const entry = { ...buildEntry(1), summary: null };
 
   expect(findItem([entry], 1)?.listedAt).toBe(entry.sealedAt);
+});
+
+test('keeps a dossier superseded when its correction fails verification', () => {
+  const original = buildSeal();
+  const entries = [
+    buildArchiveEntry(buildDossierId(1), original, readSealContent(original)),
+    buildArchiveEntry(buildDossierId(2), buildSeal(buildCorrectionDraft(original)), null),
+  ];
+
+  expect(findItem(entries, 1)?.correctionId).toBe(buildDossierId(2));
+});
+
+test('lists an altered seal that names itself as the dossier it corrects', () => {
+  const entry = { ...buildEntry(1, { supersededToken: buildToken(1) }), summary: null };
+
+  expect(findItem([entry], 1)?.originId).toBe(buildDossierId(1));
 });
 
 describe('months', () => {

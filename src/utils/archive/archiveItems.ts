@@ -14,13 +14,14 @@ export interface ArchiveItem extends ArchiveEntry {
   duplicateIds: string[];
 }
 
-type EntriesByToken = Map<string | null | undefined, ArchiveEntry>;
+type EntriesByToken = Map<string | null, ArchiveEntry>;
 
-// A token is a hash of content that holds the superseded token, so a chain has no cycle.
+// A token is a hash of content that holds the superseded token, so verified seals form no cycle.
 function findOriginId(entry: ArchiveEntry, entriesByToken: EntriesByToken): string {
-  const original = entriesByToken.get(entry.summary?.supersededToken);
+  if (entry.summary === null) return entry.dossierId;
+  const original = entriesByToken.get(entry.supersededToken);
   if (original) return findOriginId(original, entriesByToken);
-  return entry.summary?.supersededToken ?? entry.summary?.sourceDossierId ?? entry.dossierId;
+  return entry.supersededToken ?? entry.summary.sourceDossierId ?? entry.dossierId;
 }
 
 function compareNewestFirst(first: ArchiveItem, second: ArchiveItem): number {
@@ -41,14 +42,12 @@ function listCurrentIdsByOrigin(items: Omit<ArchiveItem, 'duplicateIds'>[]): Map
 /** Links corrections and duplicates, and sorts the archive from the newest intervention. */
 export function linkArchiveEntries(entries: readonly ArchiveEntry[]): ArchiveItem[] {
   const entriesByToken: EntriesByToken = new Map(entries.map((entry) => [entry.verifyToken, entry]));
-  const correctionsByToken: EntriesByToken = new Map(
-    entries.map((entry) => [entry.summary?.supersededToken, entry]),
-  );
+  const correctionsByToken: EntriesByToken = new Map(entries.map((entry) => [entry.supersededToken, entry]));
   const items = entries.map((entry) => ({
     ...entry,
     listedAt: entry.summary?.interventionAt ?? entry.sealedAt,
     originId: findOriginId(entry, entriesByToken),
-    originalId: entriesByToken.get(entry.summary?.supersededToken)?.dossierId ?? null,
+    originalId: entriesByToken.get(entry.supersededToken)?.dossierId ?? null,
     correctionId: correctionsByToken.get(entry.verifyToken)?.dossierId ?? null,
   }));
   const currentIdsByOrigin = listCurrentIdsByOrigin(items);
