@@ -1,6 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { ChoiceChips } from '../../../components/ChoiceChips';
@@ -12,18 +12,33 @@ import { formatBirthDate } from '../../utils/format/birthDate';
 import { parseTimeOfDay } from '../../utils/parse/timeOfDay';
 import { ParsedField } from './ParsedField';
 
+/** At the default text size. The fields stack once larger text no longer fits on one line. */
+const DATE_FIELD_WIDTH = 140;
+const TIME_FIELD_WIDTH = 96;
+
 interface DateTimeEditorProps {
   value: string | null;
+  referenceTimestamp?: string | null;
   onChange(timestamp: string): void;
   onClear?(): void;
+  onCancel?(): void;
   onClose(): void;
 }
 
-export function DateTimeEditor({ value, onChange, onClear, onClose }: DateTimeEditorProps): ReactNode {
+export function DateTimeEditor({
+  value,
+  referenceTimestamp,
+  onChange,
+  onClear,
+  onCancel,
+  onClose,
+}: DateTimeEditorProps): ReactNode {
   const { t } = useTranslation();
   const [initialTimestamp] = useState(value);
-  const editor = useDateTimeEditor(initialTimestamp, storeTimestamp);
+  const [initialOnCancel] = useState(() => onCancel);
+  const editor = useDateTimeEditor(initialTimestamp, storeTimestamp, referenceTimestamp);
   const timeInputRef = useRef<TextInput>(null);
+  const { fontScale } = useWindowDimensions();
   useKeyboardClearance(true);
 
   function storeTimestamp(timestamp: string | null): void {
@@ -40,7 +55,8 @@ export function DateTimeEditor({ value, onChange, onClear, onClose }: DateTimeEd
   }
 
   function cancel(): void {
-    storeTimestamp(initialTimestamp);
+    if (initialOnCancel) initialOnCancel();
+    else storeTimestamp(initialTimestamp);
     onClose();
   }
 
@@ -56,7 +72,7 @@ export function DateTimeEditor({ value, onChange, onClear, onClose }: DateTimeEd
         onChange={(date) => editor.updateEntry({ date })}
       />
       <View style={styles.row}>
-        <View style={styles.date}>
+        <View style={[styles.field, { flexBasis: DATE_FIELD_WIDTH * fontScale }]}>
           <ParsedField
             label={t('input.dateTime.date')}
             placeholder={t('input.dateTime.datePlaceholder')}
@@ -69,7 +85,7 @@ export function DateTimeEditor({ value, onChange, onClear, onClose }: DateTimeEd
             onNext={() => timeInputRef.current?.focus()}
           />
         </View>
-        <View style={styles.time}>
+        <View style={[styles.field, { flexBasis: TIME_FIELD_WIDTH * fontScale }]}>
           <ParsedField
             ref={timeInputRef}
             label={t('input.dateTime.time')}
@@ -116,7 +132,6 @@ export function DateTimeEditor({ value, onChange, onClear, onClose }: DateTimeEd
 const styles = StyleSheet.create({
   editor: { gap: SPACING.sm, padding: SPACING.md, paddingBottom: SPACING.xs },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  date: { flexGrow: 1, flexBasis: 140 },
-  time: { flexGrow: 1, flexBasis: 96 },
+  field: { flexGrow: 1, flexShrink: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

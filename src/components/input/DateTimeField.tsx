@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
@@ -12,13 +12,20 @@ import { Touchable } from '../../../components/Touchable';
 import { formatTimestamp } from '../../utils/format/timestamp';
 import { DateTimeEditor } from './DateTimeEditor';
 
+/** At the default text size. With larger text, Confirm moves below the time. */
+const TIME_BUTTON_WIDTH = 140;
+
 interface DateTimeFieldProps {
   label: string;
   value: string | null;
+  /** Gives the date on which an empty field opens. Defaults to the current time. */
+  referenceTimestamp?: string | null;
   /** Receives only valid past timestamps, after each edit. */
   onChange(timestamp: string): void;
   /** Called when the entry becomes invalid. Without it, the time from before the edit is restored. */
   onClear?(): void;
+  /** Replaces the default of Cancel, which stores the initial time again. Captured when the editor opens. */
+  onCancel?(): void;
   /** Marks the label and offers `onConfirm`. */
   isPrefilled?: boolean;
   onConfirm?(): void;
@@ -28,12 +35,15 @@ interface DateTimeFieldProps {
 export function DateTimeField({
   label,
   value,
+  referenceTimestamp,
   onChange,
   onClear,
+  onCancel,
   isPrefilled = false,
   onConfirm,
 }: DateTimeFieldProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const [isEditing, setIsEditing] = useState(false);
   const hasPrefilledValue = isPrefilled && value !== null;
   const visibleLabel = hasPrefilledValue ? t('input.dateTime.prefilledLabel', { label }) : label;
@@ -47,7 +57,7 @@ export function DateTimeField({
           label={`${visibleLabel}, ${valueText}, ${t('common.edit')}`}
           aria-expanded={isEditing}
           onPress={() => setIsEditing(!isEditing)}
-          style={rowStyles.texts}
+          style={[styles.timeButton, { flexBasis: TIME_BUTTON_WIDTH * fontScale }]}
           contentStyle={[rowStyles.row, canConfirm && styles.rowBeforeButton]}
         >
           <View style={rowStyles.texts}>
@@ -75,8 +85,10 @@ export function DateTimeField({
       {isEditing && (
         <DateTimeEditor
           value={value}
+          referenceTimestamp={referenceTimestamp}
           onChange={onChange}
           onClear={onClear}
+          onCancel={onCancel}
           onClose={() => setIsEditing(false)}
         />
       )}
@@ -85,8 +97,9 @@ export function DateTimeField({
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  timeButton: { flexGrow: 1, flexShrink: 1 },
   rowBeforeButton: { paddingRight: 0 },
   value: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.xs },
-  confirmButton: { maxWidth: '50%', marginRight: SPACING.xs },
+  confirmButton: { marginRight: SPACING.xs },
 });

@@ -37,11 +37,12 @@ function selectTimestamp(
 export function useDateTimeEditor(
   initialTimestamp: string | null,
   onChange: (timestamp: string | null) => void,
+  referenceTimestamp?: string | null,
 ): DateTimeEditor {
   const { clock } = useServices();
   const currentTimestamp = clock.getTimestamp();
   const [entry, setEntry] = useState<DateTimeEntry>({
-    date: getIsoDate(initialTimestamp ?? currentTimestamp),
+    date: getIsoDate(initialTimestamp ?? referenceTimestamp ?? currentTimestamp),
     time: initialTimestamp && formatTimeOfDay(initialTimestamp),
     occurrenceIndex: null,
   });

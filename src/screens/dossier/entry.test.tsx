@@ -41,10 +41,41 @@ test.each([
   expect(screen.getByRole('button', { name: 'Call time, 09/01/2027 23:50, Change' })).toBeOnTheScreen();
 });
 
+test.each([
+  [false, 'Call time (prefilled)'],
+  [true, 'Call time'],
+])(
+  'keeps callTimeConfirmed %s when an edit of the call time is cancelled',
+  async (callTimeConfirmed, expectedLabel) => {
+    await renderDraft(buildPreparedDraft({ phase: 'preparation', callTimeConfirmed }));
+    await pressButton(/^Call time/);
+    await fillField('Time', '0115');
+
+    await pressButton('Cancel');
+
+    expect(
+      screen.getByRole('button', { name: `${expectedLabel}, 10/01/2027 02:41, Change` }),
+    ).toBeOnTheScreen();
+  },
+);
+
 test('shows the times of Réunion unchanged on a phone in Paris', async () => {
   await renderDraft(buildPreparedDraft({ phase: 'preparation', callTime: '2027-01-10T01:30:00+04:00' }));
 
   expect(await screen.findByText('10/01/2027 01:30')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Examination time', { examinedAt: null }],
+  ['Actual time of death', { deathTime: null, deathTimePrecision: 'actual' }],
+] as const)('dates an empty "%s" that is typed days later to the intervention', async (label, changes) => {
+  const { services } = await renderDraft(buildCertifiedDraft({ phase: 'onsite', ...changes }));
+  services.clock.setTimestamp('2027-01-12T10:00:00+01:00');
+
+  await pressButton(new RegExp(`^${label}`));
+  await fillField('Time', '0250');
+
+  expect(screen.getByRole('button', { name: `${label}, 10/01/2027 02:50, Change` })).toBeOnTheScreen();
 });
 
 test('keeps no earlier examination time once its text is invalid', async () => {

@@ -1,6 +1,6 @@
 import { buildCertifiedDraft, buildDeceased, buildDraft } from '../../../test/builders/dossiers';
 import { EMPTY_CITY } from './createDraft';
-import { confirmCallTime, setCallTime, updatePlaceOfDeath } from './preparation';
+import { confirmCallTime, restoreCallTime, setCallTime, updatePlaceOfDeath } from './preparation';
 
 const NOW = '2027-01-10T03:30:00+01:00';
 const TYPED_TIME = '2027-01-09T23:50:00+01:00';
@@ -20,10 +20,13 @@ describe('call time', () => {
     expect(dossier).toMatchObject({ callTime: null, callTimeConfirmed: false });
   });
 
-  test('stays unconfirmed when a cancelled edit restores the prefill', () => {
-    const dossier = setCallTime(buildDraft(), TYPED_TIME, NOW);
+  test('keeps no trace of a cancelled edit', () => {
+    const dossier = buildDraft();
+    const editedDossier = setCallTime(dossier, TYPED_TIME, NOW);
 
-    expect(setCallTime(dossier, dossier.createdAt, NOW).callTimeConfirmed).toBe(false);
+    expect(restoreCallTime(editedDossier, { callTime: dossier.callTime, callTimeConfirmed: false })).toEqual(
+      dossier,
+    );
   });
 
   test('is confirmed when the prefill is submitted unchanged', () => {

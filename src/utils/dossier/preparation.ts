@@ -6,6 +6,7 @@ import { updateDeceased } from './identity';
 import type { DraftDossier } from './schema';
 
 export type PlaceOfDeath = Pick<DossierData, 'locationType' | 'address' | 'deathCity'>;
+type CallTimeState = Pick<DossierData, 'callTime' | 'callTimeConfirmed'>;
 
 export function confirmCallTime(dossier: DraftDossier, now: string): DraftDossier {
   if (dossier.callTimeConfirmed) return dossier;
@@ -15,14 +16,21 @@ export function confirmCallTime(dossier: DraftDossier, now: string): DraftDossie
   return isRepeated ? confirmedDossier : appendEvent(confirmedDossier, 'call_time_confirmed', now);
 }
 
-/**
- * Replaces the call time, which confirms it. Null (invalid text) and a return to the prefill (a
- * cancelled edit) confirm nothing, so they block sealing until the nurse does.
- */
+/** Replaces the call time, which confirms it. Null (invalid text) blocks sealing until it is typed again. */
 export function setCallTime(dossier: DraftDossier, callTime: string | null, now: string): DraftDossier {
-  const isPrefillRestored = callTime === dossier.createdAt && callTime !== dossier.callTime;
-  if (callTime === null || isPrefillRestored) return { ...dossier, callTime, callTimeConfirmed: false };
+  if (callTime === null) return { ...dossier, callTime, callTimeConfirmed: false };
   return confirmCallTime({ ...dossier, callTime }, now);
+}
+
+/** Undoes a cancelled edit of the call time, with the confirmation event that the edit recorded. */
+export function restoreCallTime(dossier: DraftDossier, initialState: CallTimeState): DraftDossier {
+  const hasStaleEvent =
+    !initialState.callTimeConfirmed && dossier.events.at(-1)?.eventType === 'call_time_confirmed';
+  return {
+    ...dossier,
+    ...initialState,
+    events: hasStaleEvent ? dossier.events.slice(0, -1) : dossier.events,
+  };
 }
 
 /** True unless the nurse entered a home address that differs from the prefill. */

@@ -10,11 +10,13 @@ import { ChoiceSection } from '../ChoiceSection';
 export function ExaminationTimeField({ dossierId }: { dossierId: string }): ReactNode {
   const { t } = useTranslation();
   const examinedAt = useDraft(dossierId, ({ dossier }) => dossier.examinedAt);
+  const callTime = useDraft(dossierId, ({ dossier }) => dossier.callTime);
   const updateDossier = useUpdateDossier(dossierId);
   return (
     <DateTimeField
       label={t('dossier.examination.examinedAt')}
       value={examinedAt}
+      referenceTimestamp={callTime}
       onChange={(timestamp) => updateDossier((dossier) => ({ ...dossier, examinedAt: timestamp }))}
       onClear={() => updateDossier((dossier) => ({ ...dossier, examinedAt: null }))}
     />
@@ -25,6 +27,7 @@ export function DeathTimeSection({ dossierId }: { dossierId: string }): ReactNod
   const { t } = useTranslation();
   const deathTime = useDraft(dossierId, ({ dossier }) => dossier.deathTime);
   const precision = useDraft(dossierId, ({ dossier }) => dossier.deathTimePrecision);
+  const referenceTimestamp = useDraft(dossierId, ({ dossier }) => dossier.examinedAt ?? dossier.callTime);
   const updateDossier = useUpdateDossier(dossierId);
   return (
     <ChoiceSection
@@ -38,6 +41,7 @@ export function DeathTimeSection({ dossierId }: { dossierId: string }): ReactNod
         <DateTimeField
           label={t(`dossier.examination.deathTimeByPrecision.${precision}`)}
           value={deathTime}
+          referenceTimestamp={referenceTimestamp}
           onChange={(timestamp) => updateDossier((dossier) => setDeathTime(dossier, timestamp))}
           onClear={() => updateDossier((dossier) => setDeathTime(dossier, null))}
         />

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDraft, useUpdateDossier } from '../../../hooks/dossier/useDraft';
-import { confirmCallTime, setCallTime } from '../../../utils/dossier/preparation';
+import { confirmCallTime, restoreCallTime, setCallTime } from '../../../utils/dossier/preparation';
 import { DateTimeField } from '../../input/DateTimeField';
 
 export function CallTimeField({ dossierId }: { dossierId: string }): ReactNode {
@@ -18,6 +18,9 @@ export function CallTimeField({ dossierId }: { dossierId: string }): ReactNode {
       onConfirm={() => updateDossier(confirmCallTime)}
       onChange={(timestamp) => updateDossier((dossier, now) => setCallTime(dossier, timestamp, now))}
       onClear={() => updateDossier((dossier, now) => setCallTime(dossier, null, now))}
+      onCancel={() =>
+        updateDossier((dossier) => restoreCallTime(dossier, { callTime, callTimeConfirmed: isConfirmed }))
+      }
     />
   );
 }
