@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
+import { DoubleTapGuard } from '../dossier/DoubleTapGuard';
 import { Stack } from '../navigation/stack';
 import { ArchiveDetailScreen } from './ArchiveDetailScreen';
 import { QrCodeScreen } from './QrCodeScreen';
@@ -15,11 +16,20 @@ export type ArchiveRoutes = {
   WeeklyDeclaration: undefined;
 };
 
+function renderGuard({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <>
+      {children}
+      <DoubleTapGuard />
+    </>
+  );
+}
+
 export function renderArchiveScreens(): ReactNode {
   return (
     <Stack.Group>
-      <Stack.Screen name="SealConfirmation" component={SealConfirmationScreen} />
-      <Stack.Screen name="Sealed" component={SealedScreen} />
+      <Stack.Screen name="SealConfirmation" component={SealConfirmationScreen} layout={renderGuard} />
+      <Stack.Screen name="Sealed" component={SealedScreen} layout={renderGuard} />
       <Stack.Screen name="ArchiveDetail" component={ArchiveDetailScreen} />
       <Stack.Screen name="QrCode" component={QrCodeScreen} />
       <Stack.Screen name="WeeklyDeclaration" component={WeeklyDeclarationScreen} />

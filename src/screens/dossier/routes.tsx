@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { CallFormParams } from '../../hooks/dossier/useCallForm';
 import { Stack } from '../navigation/stack';
 import { CallLogScreen } from './CallLogScreen';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { DraftGate } from './DraftGate';
 import { DraftStepScreen } from './DraftStepScreen';
 import { ForensicObstacleScreen } from './ForensicObstacleScreen';
@@ -20,7 +21,12 @@ interface GateLayoutProps {
 }
 
 function renderGate({ route, children }: GateLayoutProps): ReactElement {
-  return <DraftGate dossierId={route.params.dossierId}>{children}</DraftGate>;
+  return (
+    <>
+      <DraftGate dossierId={route.params.dossierId}>{children}</DraftGate>
+      <DoubleTapGuard />
+    </>
+  );
 }
 
 export function renderDossierScreens(): ReactNode {
