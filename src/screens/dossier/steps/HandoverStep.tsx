@@ -1,12 +1,14 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
 import { CheckboxRow } from '../../../../components/CheckboxRow';
+import { ChoiceChips } from '../../../../components/ChoiceChips';
 import { Notice } from '../../../../components/Notice';
-import { Section } from '../../../../components/Section';
+import { SPACING } from '../../../../components/theme/tokens';
 import { YesNoQuestion } from '../../../../components/YesNoQuestion';
-import { ChoiceSection } from '../../../components/dossier/ChoiceSection';
 import { useDraft, useUpdateDossier } from '../../../hooks/dossier/useDraft';
 import {
   listFuneralContactRoles,
@@ -14,6 +16,16 @@ import {
   toggleNotifiedParty,
 } from '../../../utils/dossier/handover';
 import { StepLayout, type StepProps } from '../StepLayout';
+
+/** Labels `children` as `YesNoQuestion` labels its options. */
+function Question({ question, children }: PropsWithChildren<{ question: string }>): ReactNode {
+  return (
+    <View style={styles.question}>
+      <AppText>{question}</AppText>
+      {children}
+    </View>
+  );
+}
 
 export function HandoverStep(step: StepProps): ReactNode {
   const { t } = useTranslation();
@@ -38,7 +50,7 @@ export function HandoverStep(step: StepProps): ReactNode {
         value={values.familyInformed}
         onChange={(familyInformed) => updateDossier((dossier) => ({ ...dossier, familyInformed }))}
       />
-      <Section title={t('dossier.handover.notified')}>
+      <Question question={t('dossier.handover.notified')}>
         <Card>
           {listNotifiableParties(values.locationType).map((party) => (
             <CheckboxRow
@@ -49,15 +61,21 @@ export function HandoverStep(step: StepProps): ReactNode {
             />
           ))}
         </Card>
-      </Section>
-      <ChoiceSection
-        isGrid
-        title={t('dossier.handover.funeral')}
-        values={listFuneralContactRoles(values.locationType)}
-        getLabel={(role) => t(`domain.funeralContactRoles.${role}`)}
-        value={values.funeralContactRole}
-        onChange={(funeralContactRole) => updateDossier((dossier) => ({ ...dossier, funeralContactRole }))}
-      />
+      </Question>
+      <Question question={t('dossier.handover.funeral')}>
+        <ChoiceChips
+          isGrid
+          label={t('dossier.handover.funeral')}
+          options={listFuneralContactRoles(values.locationType).map((role) => ({
+            value: role,
+            label: t(`domain.funeralContactRoles.${role}`),
+          }))}
+          value={values.funeralContactRole}
+          onChange={(funeralContactRole) => updateDossier((dossier) => ({ ...dossier, funeralContactRole }))}
+        />
+      </Question>
     </StepLayout>
   );
 }
+
+const styles = StyleSheet.create({ question: { gap: SPACING.sm } });
