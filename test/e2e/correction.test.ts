@@ -1,6 +1,6 @@
 import { buildCertifiedDraft, buildDeceased } from '../builders/dossiers';
 import { issueCorrection, openArchiveDetail, openArchives } from './pages/archivePage';
-import { getTextField, sealDossier } from './pages/dossierPage';
+import { getTextField, requestSeal, sealDossier } from './pages/dossierPage';
 import { shareAttestation, waitForPublicationState } from './pages/sealPage';
 import { checkPaper, waitForStatus } from './pages/verificationPage';
 import { openPage } from './support/browser';
@@ -34,4 +34,17 @@ test('corrects a misspelt surname offline, then supersedes the original on its v
   await waitForStatus(correctionPage, 'valid');
   await checkPaper(correctionPage, { surname: 'DELORME', birthDate: '04/03/1934' });
   await waitForStatus(correctionPage, 'match');
+});
+
+test('leads from a refused seal to the empty reason of the correction', async () => {
+  const { page } = await openApp({ sealedDrafts: [buildCertifiedDraft()] });
+  await openArchives(page);
+  await openArchiveDetail(page, 'Delorme');
+  await issueCorrection(page, '');
+  await requestSeal(page);
+
+  await page.getByRole('dialog').getByRole('button', { name: 'Motif du rectificatif' }).click();
+  await page.keyboard.insertText('Prénom');
+
+  expect(await getTextField(page, 'Motif du rectificatif').inputValue()).toBe('Prénom');
 });

@@ -21,7 +21,7 @@ export function DraftList({ onOpen }: { onOpen(dossier: DraftDossier): void }): 
       />
     );
   }
-  return drafts.map(({ dossier, isFromOtherDevice }) => (
+  return drafts.map(({ dossier, isFromOtherDevice, isAlreadySealed }) => (
     <Card key={dossier.id}>
       <ListRow
         title={dossier.deathCity.name.trim() || t('home.unknownCity')}
@@ -33,7 +33,11 @@ export function DraftList({ onOpen }: { onOpen(dossier: DraftDossier): void }): 
             : t('home.callTime', { callTime: formatTimestamp(dossier.callTime) }),
           isFromOtherDevice ? t('home.otherDevice') : '',
         ]}
-        status={describeDraftStatus(t, dossier)}
+        status={
+          isAlreadySealed
+            ? { icon: 'lock-outline', color: 'muted', label: t('home.alreadySealed') }
+            : describeDraftStatus(t, dossier)
+        }
         onPress={() => onOpen(dossier)}
       />
     </Card>

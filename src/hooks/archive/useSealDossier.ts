@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import {
   findSealBlocker,
-  findSealWarning,
+  listSealWarnings,
   type SealBlocker,
   type SealWarning,
 } from '../../utils/archive/sealBlocker';
@@ -14,7 +14,7 @@ import { useArchive } from './useArchive';
 
 export interface SealPreview {
   frozenDossier: FrozenDossier;
-  warning: SealWarning | null;
+  warnings: SealWarning[];
   /** True when the draft or the profile has changed since the preview was first shown. */
   hasChanged: boolean;
   isSealing: boolean;
@@ -66,7 +66,7 @@ export function useSealDossier(dossierId: string): SealPreview | SealBlocker {
 
   return {
     frozenDossier,
-    warning: findSealWarning(frozenDossier.content, items),
+    warnings: listSealWarnings(frozenDossier.content, items),
     hasChanged: typeof firstPreview !== 'string' && firstPreview.fingerprint !== frozenDossier.fingerprint,
     isSealing: confirmedDossier !== null,
     hasFailed,

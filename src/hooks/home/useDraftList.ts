@@ -1,23 +1,37 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { isSealedElsewhere } from '../../utils/archive/sealBlocker';
+import { findLocalCopy } from '../../utils/dossier/copyDraft';
 import type { DraftDossier } from '../../utils/dossier/schema';
+import { useArchive } from '../archive/useArchive';
 import { useAccountState } from '../useAccount';
 
 export interface DraftListItem {
   dossier: DraftDossier;
   isFromOtherDevice: boolean;
+  isAlreadySealed: boolean;
 }
 
-/** The drafts, newest first. While a dossier covers the list, typing in it does not re-render the list. */
+/**
+ * The drafts, newest first, without those that this device continues on a copy. While a dossier covers
+ * the list, typing in it does not re-render the list.
+ */
 export function useDraftList(): DraftListItem[] {
   const isFocused = useIsFocused();
   const liveDrafts = useAccountState((state) => (isFocused ? state.drafts : null));
   const deviceId = useAccountState((state) => state.deviceId);
+  const { items } = useArchive();
   const [drafts, setDrafts] = useState(liveDrafts ?? {});
   if (liveDrafts !== null && liveDrafts !== drafts) setDrafts(liveDrafts);
 
-  return Object.values(drafts)
-    .map(({ dossier }) => ({ dossier, isFromOtherDevice: dossier.deviceId !== deviceId }))
+  const dossiers = Object.values(drafts).map((record) => record.dossier);
+  return dossiers
+    .filter((dossier) => dossier.deviceId === deviceId || !findLocalCopy(dossiers, dossier, deviceId))
+    .map((dossier) => ({
+      dossier,
+      isFromOtherDevice: dossier.deviceId !== deviceId,
+      isAlreadySealed: isSealedElsewhere(dossier, items),
+    }))
     .sort((first, second) => Date.parse(second.dossier.createdAt) - Date.parse(first.dossier.createdAt));
 }

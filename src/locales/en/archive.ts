@@ -22,6 +22,8 @@ export const archive: typeof frenchStrings = {
     warnings: {
       outcomeChanged:
         'The decision differs from the original dossier’s. That dossier will be superseded, and your weekly declaration will follow the new decision. If a certificate was issued, correct it in CertDc too.',
+      deathTimeMissing:
+        'The time of death was not saved: the attestation will show it as not recorded. To enter it, go back to the examination.',
       sealedElsewhere:
         'This intervention has already been sealed on another phone. Sealing this dossier will create a duplicate in your archives.',
     },

@@ -207,7 +207,7 @@ export const dossier: typeof frenchStrings = {
     birthCity: 'Birth city',
     deathCity: 'Death city',
     certificateDeclaration: 'Certificate declaration',
-    correctionReason: 'Reason for the correction',
+    correctionReason: 'Correction reason',
   },
   timeFields: {
     callTime: 'Call received',
@@ -273,6 +273,9 @@ export const dossier: typeof frenchStrings = {
     otherDeviceTitle: 'Started on another device',
     otherDeviceMessage:
       'You can continue it here on a copy, without its identifiers and dictations. Seal only one of the two.',
+    sealedTitle: 'This intervention is already sealed',
+    sealedMessage:
+      'Its dossier is in your archives. This draft comes from another device: delete it if you no longer need it.',
     revokedTitle: 'Your account is no longer authorised',
     revokedMessage: 'This draft is kept. You can resume it once your access is restored.',
     copy: 'Continue on a copy',

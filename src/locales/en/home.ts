@@ -11,6 +11,7 @@ export const home: typeof frenchStrings = {
   unknownCity: 'Commune not entered',
   callTime: 'Called on {{callTime}}',
   otherDevice: 'Started on another phone',
+  alreadySealed: 'Already sealed, in the archives',
   crash: {
     title: 'The screen stopped working',
     message: 'Your entries are kept. Reopen your dossier to continue where you were.',

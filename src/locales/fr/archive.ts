@@ -20,6 +20,8 @@ export const archive = {
     warnings: {
       outcomeChanged:
         'La décision n’est plus celle du dossier d’origine. Il sera remplacé, et votre déclaration hebdomadaire suivra la nouvelle décision. Si un certificat a été établi, rectifiez-le aussi dans CertDc.',
+      deathTimeMissing:
+        'L’heure du décès n’a pas été enregistrée\u00a0: l’attestation portera «\u00a0non renseigné\u00a0». Pour la saisir, revenez à l’examen.',
       sealedElsewhere:
         'Cette intervention a déjà été scellée sur un autre téléphone. Sceller ce dossier créera un doublon dans vos archives.',
     },

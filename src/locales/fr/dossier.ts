@@ -275,6 +275,9 @@ export const dossier = {
     otherDeviceTitle: 'Commencé sur un autre appareil',
     otherDeviceMessage:
       'Vous pouvez le poursuivre ici sur une copie, sans ses identifiants ni ses dictées. Ne scellez que l’un des deux.',
+    sealedTitle: 'Cette intervention est déjà scellée',
+    sealedMessage:
+      'Son dossier est dans vos archives. Ce brouillon vient d’un autre appareil\u00a0: supprimez-le s’il ne vous sert plus.',
     revokedTitle: 'Votre compte n’est plus habilité',
     revokedMessage: 'Ce brouillon est conservé. Vous pourrez le reprendre quand votre accès sera rétabli.',
     copy: 'Continuer sur une copie',

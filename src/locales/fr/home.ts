@@ -9,6 +9,7 @@ export const home = {
   unknownCity: 'Commune à préciser',
   callTime: 'Appel le {{callTime}}',
   otherDevice: 'Commencé sur un autre téléphone',
+  alreadySealed: 'Déjà scellé, dans les archives',
   crash: {
     title: 'L’écran s’est interrompu',
     message: 'Vos saisies sont conservées. Rouvrez votre dossier pour reprendre là où vous en étiez.',

@@ -44,7 +44,7 @@ export function SealConfirmationScreen({
     );
   }
 
-  const { frozenDossier, warning, hasChanged, isSealing, hasFailed, seal } = preview;
+  const { frozenDossier, warnings, hasChanged, isSealing, hasFailed, seal } = preview;
   const { dossier } = frozenDossier.content;
 
   async function confirmSeal(): Promise<void> {
@@ -61,7 +61,6 @@ export function SealConfirmationScreen({
         isBusy={isSealing}
         onPress={() => void confirmSeal()}
       />
-      {/* It lies under the summary's Seal button, so a double tap there cannot confirm. */}
       {backButton}
     </>
   );
@@ -74,7 +73,9 @@ export function SealConfirmationScreen({
       footer={footer}
     >
       {hasChanged && <Notice tone="warning" message={t('archive.confirmation.changed')} />}
-      {warning && <Notice tone="warning" message={t(`archive.confirmation.warnings.${warning}`)} />}
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning" message={t(`archive.confirmation.warnings.${warning}`)} />
+      ))}
       {dossier.outcome !== 'refused' && <PrintedIdentity dossier={dossier} />}
       <Card>
         {dossier.outcome && (

@@ -78,5 +78,5 @@ export function SealedScreen({ navigation, route }: RootScreenProps<'Sealed'>): 
 
 const styles = StyleSheet.create({
   // Sits on the pinned buttons, but scrolls, so that a small screen keeps room for the seal.
-  copySheet: { marginTop: 'auto', marginBottom: -SPACING.xl },
+  copySheet: { marginTop: 'auto', marginBottom: -SPACING.md },
 });

@@ -8,10 +8,18 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { DossierSections } from '../../components/dossier/DossierSections';
+import { useArchive } from '../../hooks/archive/useArchive';
 import { useDraft } from '../../hooks/dossier/useDraft';
 import { useDraftCopy } from '../../hooks/dossier/useDraftCopy';
+import { isSealedElsewhere } from '../../utils/archive/sealBlocker';
 import { DeleteDraftSheet } from './DeleteDraftSheet';
 import { closeDraft, openDraft } from './openDraft';
+
+const NOTICE_STYLES = {
+  otherDevice: { icon: 'cellphone-link' },
+  sealed: { icon: 'lock-outline' },
+  revoked: { icon: 'lock-outline', tone: 'warning' },
+} as const;
 
 interface ReadOnlyDraftScreenProps {
   dossierId: string;
@@ -24,7 +32,10 @@ export function ReadOnlyDraftScreen({ dossierId, access }: ReadOnlyDraftScreenPr
   const dossier = useDraft(dossierId, (record) => record.dossier);
   const { localCopy, createCopy } = useDraftCopy(dossier);
   const [isDeletionPending, setIsDeletionPending] = useState(false);
+  const { items } = useArchive();
   const isOtherDevice = access === 'other_device';
+  const otherDeviceReason = isSealedElsewhere(dossier, items) ? 'sealed' : 'otherDevice';
+  const reason = isOtherDevice ? otherDeviceReason : 'revoked';
   return (
     <Screen
       header={
@@ -44,7 +55,7 @@ export function ReadOnlyDraftScreen({ dossierId, access }: ReadOnlyDraftScreenPr
       }
       title={t('dossier.readOnly.title')}
       footer={
-        isOtherDevice && (
+        reason === 'otherDevice' && (
           <Button
             label={t(localCopy ? 'dossier.readOnly.openCopy' : 'dossier.readOnly.copy')}
             onPress={() => openDraft(navigation, localCopy ?? createCopy())}
@@ -52,20 +63,11 @@ export function ReadOnlyDraftScreen({ dossierId, access }: ReadOnlyDraftScreenPr
         )
       }
     >
-      {isOtherDevice ? (
-        <Notice
-          icon="cellphone-link"
-          title={t('dossier.readOnly.otherDeviceTitle')}
-          message={t('dossier.readOnly.otherDeviceMessage')}
-        />
-      ) : (
-        <Notice
-          tone="warning"
-          icon="lock-outline"
-          title={t('dossier.readOnly.revokedTitle')}
-          message={t('dossier.readOnly.revokedMessage')}
-        />
-      )}
+      <Notice
+        {...NOTICE_STYLES[reason]}
+        title={t(`dossier.readOnly.${reason}Title`)}
+        message={t(`dossier.readOnly.${reason}Message`)}
+      />
       <DossierSections dossier={dossier} />
       {isDeletionPending && (
         <DeleteDraftSheet dossierId={dossierId} onClose={() => setIsDeletionPending(false)} />

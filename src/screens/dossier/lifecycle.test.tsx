@@ -106,6 +106,15 @@ test('continues the draft of another device on a copy, at its step', async () =>
   expect(await findHeading('What is your decision?')).toBeOnTheScreen();
 });
 
+test('lists only the copy of a draft that this device continues', async () => {
+  await renderOtherDeviceDraft();
+  await pressButton('Continue on a copy');
+
+  await selectMenuItem('Save and close');
+
+  expect(await screen.findAllByRole('button', { name: /^Saint-Flour/ })).toHaveLength(1);
+});
+
 test('deletes the draft of another device, which may be lost', async () => {
   await renderOtherDeviceDraft();
 

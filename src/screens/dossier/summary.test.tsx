@@ -119,7 +119,7 @@ test('requires the reason of a correction', async () => {
 
   const sheet = await requestBlockedSeal();
 
-  expect(sheet.getByText('Reason for the correction')).toBeOnTheScreen();
+  expect(sheet.getByRole('button', { name: 'Correction reason' })).toBeOnTheScreen();
 });
 
 test('shows an unanswered prosthesis question as not recorded', async () => {

@@ -1,4 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { type Ref, useRef } from 'react';
+import type { TextInput } from 'react-native';
 
 import { STEP_BY_MISSING_ITEM, STEP_BY_TIME_FIELD } from '../../utils/dossier/editTargets';
 import type { DraftDossier } from '../../utils/dossier/schema';
@@ -7,6 +9,8 @@ import type { MissingItem } from '../../utils/seal/v1/requirements';
 import { useDraftNavigation } from './useDraftNavigation';
 
 interface SummaryLinks {
+  /** For the field of the correction reason, which is on the summary itself. */
+  correctionReasonRef: Ref<TextInput>;
   openMissingItem(item: MissingItem): void;
   openTimeConflict(conflict: TimeConflict): void;
 }
@@ -15,6 +19,7 @@ interface SummaryLinks {
 export function useSummaryLinks({ id: dossierId, callLogs }: DraftDossier): SummaryLinks {
   const navigation = useNavigation();
   const { editStep } = useDraftNavigation(dossierId);
+  const correctionReasonRef = useRef<TextInput>(null);
 
   function openMissingItem(item: MissingItem): void {
     switch (item) {
@@ -27,8 +32,7 @@ export function useSummaryLinks({ id: dossierId, callLogs }: DraftDossier): Summ
       case 'refusalReason':
         return navigation.navigate('ForensicObstacle', { dossierId });
       case 'correctionReason':
-        // Its field is at the top of the summary itself.
-        return;
+        return correctionReasonRef.current?.focus();
       default:
         return editStep(STEP_BY_MISSING_ITEM[item], item);
     }
@@ -40,5 +44,5 @@ export function useSummaryLinks({ id: dossierId, callLogs }: DraftDossier): Summ
     navigation.navigate('CallLog', { dossierId, callId });
   }
 
-  return { openMissingItem, openTimeConflict };
+  return { correctionReasonRef, openMissingItem, openTimeConflict };
 }

@@ -9,7 +9,7 @@ import {
 } from '../../../test/builders/dossiers';
 import { buildDossierId } from '../../../test/support/testDevice';
 import { linkArchiveEntries } from './archiveItems';
-import { findSealBlocker, findSealWarning } from './sealBlocker';
+import { findSealBlocker, listSealWarnings } from './sealBlocker';
 
 const CORRECTION_FIELDS = {
   supersededToken: buildToken(7),
@@ -50,11 +50,20 @@ test('blocks a correction whose original another phone has corrected', () => {
 test('warns when a correction changes the outcome', () => {
   const { content } = buildFrozenDossier(buildDoctorCalledDraft(CORRECTION_FIELDS));
 
-  expect(findSealWarning(content, linkArchiveEntries([buildEntry(7)]))).toBe('outcomeChanged');
+  expect(listSealWarnings(content, linkArchiveEntries([buildEntry(7)]))).toEqual(['outcomeChanged']);
 });
 
 test('warns when the source of a copy is already sealed', () => {
   const { content } = buildFrozenDossier(buildCertifiedDraft({ sourceDossierId: buildDossierId(7) }));
 
-  expect(findSealWarning(content, linkArchiveEntries([buildEntry(7)]))).toBe('sealedElsewhere');
+  expect(listSealWarnings(content, linkArchiveEntries([buildEntry(7)]))).toEqual(['sealedElsewhere']);
+});
+
+test.each([
+  ['estimated', ['deathTimeMissing']],
+  ['unknown', []],
+] as const)('lists the warnings of an empty time of death that is %s', (deathTimePrecision, expected) => {
+  const { content } = buildFrozenDossier(buildCertifiedDraft({ deathTime: null, deathTimePrecision }));
+
+  expect(listSealWarnings(content, [])).toEqual(expected);
 });

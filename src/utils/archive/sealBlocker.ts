@@ -1,11 +1,11 @@
-import type { DraftRecord } from '../dossier/schema';
+import type { DraftDossier, DraftRecord } from '../dossier/schema';
 import type { Nurse } from '../nurse/schema';
 import type { SealContent } from '../seal/v1/content';
 import { listMissingItems } from '../seal/v1/requirements';
 import type { ArchiveItem } from './archiveItems';
 
 export type SealBlocker = 'unavailable' | 'incomplete' | 'pendingDictation' | 'alreadyCorrected';
-export type SealWarning = 'outcomeChanged' | 'sealedElsewhere';
+export type SealWarning = 'outcomeChanged' | 'sealedElsewhere' | 'deathTimeMissing';
 
 /** Returns why `record` must not be sealed now, or null. */
 export function findSealBlocker(
@@ -19,14 +19,28 @@ export function findSealBlocker(
   return dictations.length > 0 ? 'pendingDictation' : null;
 }
 
-/** Returns what the nurse should know of her archive before she seals `content`, or null. */
-export function findSealWarning(
+/** True when the archive holds another device's version of the draft: its source, or a copy. */
+export function isSealedElsewhere(
+  { id, sourceDossierId }: Pick<DraftDossier, 'id' | 'sourceDossierId'>,
+  items: readonly ArchiveItem[],
+): boolean {
+  return items.some(
+    ({ dossierId, summary }) =>
+      dossierId !== id && (summary?.sourceDossierId ?? dossierId) === (sourceDossierId ?? id),
+  );
+}
+
+/** Lists what the nurse should know before she seals `content`. */
+export function listSealWarnings(
   { dossierId, dossier, supersededToken }: SealContent,
   items: readonly ArchiveItem[],
-): SealWarning | null {
+): SealWarning[] {
+  const { outcome, deathTime, deathTimePrecision } = dossier;
   const originalSummary = items.find((item) => item.verifyToken === supersededToken)?.summary;
-  if (originalSummary) return originalSummary.outcome === dossier.outcome ? null : 'outcomeChanged';
-  const originId = dossier.sourceDossierId ?? dossierId;
-  const hasDuplicate = items.some((item) => item.originId === originId && item.dossierId !== dossierId);
-  return hasDuplicate ? 'sealedElsewhere' : null;
+  const expectsDeathTime = deathTimePrecision === 'actual' || deathTimePrecision === 'estimated';
+  const warnings: SealWarning[] = [];
+  if (originalSummary && originalSummary.outcome !== outcome) warnings.push('outcomeChanged');
+  if (isSealedElsewhere({ ...dossier, id: dossierId }, items)) warnings.push('sealedElsewhere');
+  if (outcome === 'certified' && expectsDeathTime && deathTime === null) warnings.push('deathTimeMissing');
+  return warnings;
 }

@@ -18,12 +18,7 @@ export function MissingItemsNotice({ items, onSelect }: MissingItemsNoticeProps)
   return (
     <Notice tone="warning" title={t('dossier.summary.missing', { count: items.length })}>
       {items.map((item) => (
-        <ListRow
-          key={item}
-          title={t(`dossier.missingItems.${item}`)}
-          // The field of the correction reason is on the summary itself.
-          onPress={item === 'correctionReason' ? undefined : () => onSelect(item)}
-        />
+        <ListRow key={item} title={t(`dossier.missingItems.${item}`)} onPress={() => onSelect(item)} />
       ))}
     </Notice>
   );

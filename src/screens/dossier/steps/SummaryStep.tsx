@@ -9,19 +9,12 @@ import { PendingDictationNotice } from '../../../components/capture/PendingDicta
 import { DossierSections } from '../../../components/dossier/DossierSections';
 import { MissingItemsNotice, TimeConflictsNotice } from '../../../components/dossier/summary/ReviewNotices';
 import { SealButton } from '../../../components/dossier/summary/SealButton';
-import { useDraft } from '../../../hooks/dossier/useDraft';
 import { useSummary } from '../../../hooks/dossier/useSummary';
-import { isCorrection } from '../../../utils/dossier/examination';
 import { StepHeader } from '../StepHeader';
 import type { StepProps } from '../StepLayout';
 import { useDraftNavigation } from '../useDraftNavigation';
 import { useSummaryLinks } from '../useSummaryLinks';
 import { RefusalSections } from './RefusalSections';
-
-/** Subscribes by itself, so that typing the reason re-renders only this panel. */
-function CorrectionSection({ dossierId }: { dossierId: string }): ReactNode {
-  return <CorrectionPanel dossier={useDraft(dossierId, (record) => record.dossier)} />;
-}
 
 export function SummaryStep({ dossierId, phase }: StepProps): ReactNode {
   const { t } = useTranslation();
@@ -29,7 +22,7 @@ export function SummaryStep({ dossierId, phase }: StepProps): ReactNode {
   const summary = useSummary(dossierId);
   const { dossier, missingItems, timeConflicts } = summary;
   const { editStep } = useDraftNavigation(dossierId);
-  const { openMissingItem, openTimeConflict } = useSummaryLinks(dossier);
+  const { correctionReasonRef, openMissingItem, openTimeConflict } = useSummaryLinks(dossier);
   const isRefused = dossier.outcome === 'refused';
   return (
     <Screen
@@ -55,7 +48,7 @@ export function SummaryStep({ dossierId, phase }: StepProps): ReactNode {
         </>
       }
     >
-      {isCorrection(dossier) && <CorrectionSection dossierId={dossierId} />}
+      <CorrectionPanel dossierId={dossierId} reasonRef={correctionReasonRef} />
       {isRefused ? (
         <RefusalSections summary={summary} />
       ) : (
