@@ -11,6 +11,7 @@ function CrashMessage({ onResume }: { onResume(): void }): ReactNode {
   return (
     <Screen header={<BrandHeader />} footer={<Button label={t('home.crash.resume')} onPress={onResume} />}>
       <EmptyState
+        headingLevel={1}
         icon="alert-circle-outline"
         iconColor="danger"
         title={t('home.crash.title')}

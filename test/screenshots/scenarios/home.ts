@@ -1,5 +1,9 @@
+import { randomUUID } from 'node:crypto';
+
 import { buildCertifiedDraft, buildExaminedDraft } from '../../builders/dossiers';
 import { getButton, openProfile, waitForHeading } from '../../e2e/pages/accountPage';
+import { openDraft } from '../../e2e/pages/dossierPage';
+import { waitUntilSynced } from '../../e2e/pages/syncPage';
 import { openApp } from '../../e2e/support/openApp';
 import type { Camera } from '../camera';
 
@@ -39,4 +43,15 @@ export async function captureDrafts({ captureScreen }: Camera): Promise<void> {
   await getButton(page, /^Commune du décès.*Copié/).waitFor();
   await captureScreen(page, 'copy-sheet-copied');
   await captureScreen(page, 'copy-sheet-end', { scrollTo: page.getByText('Commune de naissance').last() });
+}
+
+export async function captureAlreadySealedDraft({ captureScreen }: Camera): Promise<void> {
+  const draft = buildCertifiedDraft({ sourceDossierId: randomUUID() });
+  const { page: oldPage, account } = await openApp({ drafts: [draft], sealedDrafts: [draft] });
+  await waitUntilSynced(oldPage);
+  const { page } = await openApp({ account });
+  await page.getByText('Déjà scellé').waitFor();
+  await captureScreen(page, 'home-already-sealed');
+  await openDraft(page);
+  await captureScreen(page, 'draft-already-sealed');
 }
