@@ -57,6 +57,17 @@ test('the Firebase session survives an offline restart', async () => {
   expect(auth.currentUser?.uid).toBe('nurse-1');
 });
 
+test('the Firebase session survives the error page of a gateway or a captive portal', async () => {
+  const device = await createSignedInDevice();
+  const errorPage = { ok: false, json: async () => JSON.parse('<html>502 Bad Gateway</html>') };
+  jest.mocked(fetch).mockResolvedValue(errorPage as Response);
+  const auth = startFirebase(device);
+
+  await auth.authStateReady();
+
+  expect(auth.currentUser?.uid).toBe('nurse-1');
+});
+
 test('the refresh token is not stored in clear', async () => {
   const device = await createSignedInDevice();
 
