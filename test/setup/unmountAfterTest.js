@@ -1,3 +1,5 @@
-// Testing Library's own clean-up first yields to the event loop. A timer that is due by then, such as
+const { cleanupAsync } = require('@testing-library/react-native/pure');
+
+// Testing Library's own hook first yields to the event loop. A timer that is due by then, such as
 // the one of React Navigation's tab view, would update the mounted app outside of act().
-afterEach(() => require('@testing-library/react-native/pure').cleanup());
+afterEach(() => cleanupAsync());
