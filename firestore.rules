@@ -60,6 +60,10 @@ service cloud.firestore {
       return event.keys().hasOnly(['id', 'authUid', 'dossierId', 'eventType', 'occurredAt']);
     }
 
+    function hasOnlyDeletionKeys(event) {
+      return event.keys().hasOnly(['authUid', 'dossierId', 'eventType', 'deviceId']);
+    }
+
     match /roles/{authUid} {
       allow get: if isUser(authUid);
     }
@@ -84,9 +88,17 @@ service cloud.firestore {
           && hasOnlyDraftKeys(draft);
       }
 
+      // An upload that timed out can arrive after the deletion that followed it.
+      function isDeletedByItsDevice(draft) {
+        return exists(/databases/$(database)/documents/events/$(dossierId + '_' + draft.get('deviceId', '')));
+      }
+
       allow get: if isOwnerOrAbsent();
       allow list: if isOwner();
-      allow create, update: if hasNurseRole() && isOwnDraftOrAbsent() && isValidDraft(request.resource.data);
+      allow create, update: if hasNurseRole()
+        && isOwnDraftOrAbsent()
+        && isValidDraft(request.resource.data)
+        && !isDeletedByItsDevice(request.resource.data);
       allow delete: if hasNurseRole() && isOwnDraftOrAbsent();
     }
 
@@ -104,15 +116,25 @@ service cloud.firestore {
       function isValidEvent(event) {
         return isUser(event.authUid)
           && event.get('id', eventId) == eventId
+          && !eventId.matches('[0-9a-f-]{36}_[0-9a-f-]{36}') // Reserved for deletions.
           && event.eventType in ['qr_shown', 'pdf_shared', 'exported']
           && event.dossierId is string
           && event.occurredAt is string
           && hasOnlyEventKeys(event);
       }
 
+      function isValidDeletion(event) {
+        return isUser(event.authUid)
+          && event.eventType == 'draft_deleted'
+          && eventId == event.dossierId + '_' + event.deviceId
+          && hasOnlyDeletionKeys(event)
+          && !existsAfter(/databases/$(database)/documents/dossiers/$(event.dossierId));
+      }
+
       allow get: if isOwnerOrAbsent();
       allow list: if isOwner();
-      allow create: if hasNurseRole() && isValidEvent(request.resource.data);
+      allow create: if hasNurseRole()
+        && (isValidEvent(request.resource.data) || isValidDeletion(request.resource.data));
       // An upload whose reply was lost is sent again: it must succeed, and it changes nothing.
       allow update: if hasNurseRole() && isOwner() && request.resource.data == resource.data;
     }

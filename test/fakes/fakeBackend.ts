@@ -2,6 +2,7 @@ import { type Backend, BackendError, type Page } from '../../src/services/fireba
 import type { AuditEvent, DraftDossier } from '../../src/utils/dossier/schema';
 import type { Nurse } from '../../src/utils/nurse/schema';
 import { checkSeal, type Seal } from '../../src/utils/seal/seal';
+import { type DeletionEvent, getDeletionEventId } from '../../src/utils/sync/deletionEvent';
 
 export interface PublishedSeal {
   dossierId: string;
@@ -17,6 +18,7 @@ export interface FakeBackend extends Backend {
     /** By dossier id, in order of publication. */
     seals: Map<string, PublishedSeal>;
     events: Map<string, AuditEvent>;
+    deletions: Map<string, DeletionEvent & { id: string }>;
   };
   setOnline(isOnline: boolean): void;
   /** Every account has the role until it is removed here. */
@@ -30,6 +32,7 @@ export function createFakeBackend({ pageSize = 25 } = {}): FakeBackend {
     drafts: new Map(),
     seals: new Map(),
     events: new Map(),
+    deletions: new Map(),
   };
   const uidsWithoutRole = new Set<string>();
   let isOnline = true;
@@ -101,18 +104,24 @@ export function createFakeBackend({ pageSize = 25 } = {}): FakeBackend {
     saveDraft: (authUid, dossier) =>
       write(authUid, () => {
         assertWritableDraft(authUid, dossier.id);
+        if (documents.deletions.has(getDeletionEventId(dossier.id, dossier.deviceId)))
+          throw new BackendError('not_authorised');
         documents.drafts.set(dossier.id, dossier);
       }),
-    deleteDraft: (authUid, dossierId) =>
+    deleteDraft: (authUid, event) =>
       write(authUid, () => {
-        assertWritableDraft(authUid, dossierId);
-        documents.drafts.delete(dossierId);
+        const id = getDeletionEventId(event.dossierId, event.deviceId);
+        assertWritableDraft(authUid, event.dossierId);
+        documents.drafts.delete(event.dossierId);
+        documents.deletions.set(id, { ...event, id });
       }),
     publishSeal: (authUid, seal) => write(authUid, () => publishSeal(authUid, seal)),
     saveEvent: (authUid, event) => write(authUid, () => documents.events.set(event.id, event)),
 
     fetchNurse: (authUid) => read(() => documents.nurses.get(authUid) ?? null),
     fetchDrafts: (authUid, cursor) => read(() => getPageById(listOwned(documents.drafts, authUid), cursor)),
+    fetchDeletions: (authUid, cursor) =>
+      read(() => getPageById(listOwned(documents.deletions, authUid), cursor)),
     countSealedDossiers: (authUid) => read(() => listOwned(documents.seals, authUid).length),
     fetchSeals: (authUid, cursor) =>
       read(() => {

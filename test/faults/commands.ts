@@ -5,7 +5,7 @@ import { UPLOAD_DEBOUNCE_MS } from '../../src/services/sync/syncEngine';
 import { listQueuedEvents } from '../../src/utils/sync/syncQueue';
 import { buildFrozenDossier, buildNurse } from '../builders/dossiers';
 import { addOwnDraft, buildDossierId, editContext } from '../support/testDevice';
-import { assertSyncedItemsReachedServer } from './invariants';
+import { assertDeletedDraftsStayDeleted, assertSyncedItemsReachedServer } from './invariants';
 import type { History, Model } from './model';
 import type { Simulation } from './simulation';
 
@@ -110,6 +110,7 @@ function buildCommand(name: string, index: number): fc.AsyncCommand<Model, Simul
       await STEPS[name]?.(model, simulation, index);
       await simulation.settle();
       assertSyncedItemsReachedServer(model, simulation);
+      assertDeletedDraftsStayDeleted(simulation);
     },
     toString: () => `${name}(${index})`,
   };

@@ -1,5 +1,7 @@
 import type { AccountStore } from '../../src/context/account/accountState';
 import type { Seal } from '../../src/utils/seal/seal';
+import { buildCertifiedDraft } from '../builders/dossiers';
+import { createTestDevice, startAccount } from '../support/testDevice';
 import { listAllowedValues, type Model } from './model';
 import type { Simulation } from './simulation';
 
@@ -17,6 +19,12 @@ export function assertSyncedItemsReachedServer(model: Model, simulation: Simulat
     ...(nurse === null || simulation.hasReceived('saveNurse', nurse) ? [] : [nurse.authUid]),
   ];
   expect(unsentIds.filter(isSynced)).toEqual([]);
+}
+
+/** Holds after every step, whatever upload is still in transit. */
+export function assertDeletedDraftsStayDeleted({ deletedIds, backend, store }: Simulation): void {
+  const draftIds = [...backend.documents.drafts.keys(), ...Object.keys(store.getState().drafts)];
+  expect(draftIds.filter((id) => deletedIds.has(id))).toEqual([]);
 }
 
 async function readSeals({ actions, getState }: AccountStore): Promise<Map<string, Seal>> {
@@ -52,4 +60,15 @@ export async function assertServerMatchesDevice(model: Model, { store, backend }
     await readSeals(store),
   );
   expect([...documents.events.keys()]).toEqual(expect.arrayContaining([...model.acknowledgedEventIds]));
+}
+
+/** A new phone restores the same drafts, and an export that holds the deleted ones adds nothing. */
+export async function assertNewPhoneSkipsDeletedDrafts({
+  store,
+  backend,
+  deletedIds,
+}: Simulation): Promise<void> {
+  const { actions, getState } = await startAccount(createTestDevice(backend));
+  for (const id of deletedIds) await actions.importDraft(buildCertifiedDraft({ id }));
+  expect(Object.keys(getState().drafts).sort()).toEqual(Object.keys(store.getState().drafts).sort());
 }

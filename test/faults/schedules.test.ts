@@ -1,8 +1,13 @@
 import fc from 'fast-check';
 
+import { closeAccounts } from '../support/testDevice';
 import { commandsArbitrary } from './commands';
 import { createFaultInjector, faultPlanArbitrary } from './faultInjector';
-import { assertAcknowledgedEditsSurvived, assertServerMatchesDevice } from './invariants';
+import {
+  assertAcknowledgedEditsSurvived,
+  assertNewPhoneSkipsDeletedDrafts,
+  assertServerMatchesDevice,
+} from './invariants';
 import { Model } from './model';
 import { Simulation } from './simulation';
 
@@ -36,6 +41,8 @@ test(
 
       await assertAcknowledgedEditsSurvived(model, simulation.store);
       await assertServerMatchesDevice(model, simulation);
+      await assertNewPhoneSkipsDeletedDrafts(simulation);
+      await closeAccounts();
       totals.schedules++;
       totals.seals += simulation.backend.documents.seals.size;
     });

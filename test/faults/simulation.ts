@@ -1,6 +1,7 @@
 import type { AccountStore } from '../../src/context/account/accountState';
 import { openAccount } from '../../src/context/account/openAccount';
 import { serializeCanonicalJson } from '../../src/utils/seal/canonicalJson';
+import { deletionEventSchema } from '../../src/utils/sync/deletionEvent';
 import { AUTH_UID } from '../builders/dossiers';
 import { createFakeDeviceServices } from '../fakes/device/createFakeDeviceServices';
 import { createFakeBackend } from '../fakes/fakeBackend';
@@ -16,6 +17,8 @@ function drainMicrotasks(): Promise<void> {
 export class Simulation {
   readonly backend = createFakeBackend({ pageSize: 2 });
   readonly device = createFakeDeviceServices({ seed: 'faults' });
+  /** The dossiers whose deletion the server has at some time accepted. */
+  readonly deletedIds = new Set<string>();
   private readonly receivedWrites = new Set<string>();
   private process: AppProcess = { isAlive: false };
   private openStore: AccountStore | null = null;
@@ -71,6 +74,7 @@ export class Simulation {
         faults.callNetwork(process, async () => {
           const result = await call();
           this.receivedWrites.add(serializeCanonicalJson([methodName, payload]));
+          if (methodName === 'deleteDraft') this.deletedIds.add(deletionEventSchema.parse(payload).dossierId);
           return result;
         }),
       ),

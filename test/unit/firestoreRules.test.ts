@@ -4,6 +4,7 @@ import { auditEventSchema, draftDossierSchema } from '../../src/utils/dossier/sc
 import { nurseSchema } from '../../src/utils/nurse/schema';
 import { deceasedSchema } from '../../src/utils/seal/v1/dossier';
 import { citySchema } from '../../src/utils/seal/v1/fields';
+import { deletionEventSchema } from '../../src/utils/sync/deletionEvent';
 
 const rules = readFileSync('firestore.rules', 'utf8');
 
@@ -19,6 +20,7 @@ test.each([
   ['hasOnlyCityKeys', citySchema],
   ['hasOnlyNurseKeys', nurseSchema],
   ['hasOnlyEventKeys', auditEventSchema],
+  ['hasOnlyDeletionKeys', deletionEventSchema],
 ])('%s allows exactly the keys of its schema', (functionName, schema) => {
   expect(readListAfter(`function ${functionName}(`)).toEqual(Object.keys(schema.shape).sort());
 });

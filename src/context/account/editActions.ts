@@ -51,9 +51,10 @@ export function createEditActions({ repository, files, sync, clock }: ActionCont
     },
 
     deleteDraft(dossierId) {
-      const record = repository.getState().drafts[dossierId];
+      const { drafts, deviceId } = repository.getState();
+      const record = drafts[dossierId];
       if (record === undefined) return;
-      saveEdit('deletion', dossierId, buildDeletionChange(record.dossier));
+      saveEdit('deletion', dossierId, buildDeletionChange(dossierId, deviceId));
       void deleteUnusedAudio(
         repository,
         files,

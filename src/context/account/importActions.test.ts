@@ -92,3 +92,41 @@ test('skips a draft that was sealed since', async () => {
 
   expect(await store.actions.importDraft(buildCertifiedDraft())).toBe(false);
 });
+
+describe('a draft that another phone deleted since', () => {
+  async function deleteOnOldPhone() {
+    const device = createTestDevice();
+    const store = await startAccount(device);
+    const exportedDraft = addOwnDraft(store);
+    store.actions.deleteDraft(DOSSIER_ID);
+    await store.actions.syncNow();
+    return { backend: device.backend, exportedDraft };
+  }
+
+  test('is skipped by a restored phone, offline too', async () => {
+    const { backend, exportedDraft } = await deleteOnOldPhone();
+    const { actions } = await startAccount(createTestDevice(backend));
+    backend.setOnline(false);
+
+    expect(await actions.importDraft(exportedDraft)).toBe(false);
+  });
+
+  test('is removed by the restore when it was imported first', async () => {
+    const { backend, exportedDraft } = await deleteOnOldPhone();
+    backend.setOnline(false);
+    const { actions, getState } = await startAccount(createTestDevice(backend));
+    await actions.importDraft(exportedDraft);
+    backend.setOnline(true);
+
+    await actions.syncNow();
+
+    expect(getState().drafts).toEqual({});
+  });
+
+  test('is added when the server has lost its data', async () => {
+    const { exportedDraft } = await deleteOnOldPhone();
+    const { actions } = await startAccount(createTestDevice());
+
+    expect(await actions.importDraft(exportedDraft)).toBe(true);
+  });
+});

@@ -50,7 +50,8 @@ export function createImportActions({ repository, sync, random }: ActionContext)
       return isImported;
     },
 
-    // The draft is not uploaded: the server may hold a later version, or its deletion.
+    // The draft is not uploaded: the server may hold a later version, or its deletion, and the
+    // next restore applies either.
     async importDraft(dossier) {
       assertOwner(dossier.id, dossier.authUid);
       return commitImport(dossier.id, (stored) =>

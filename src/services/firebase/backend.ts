@@ -1,9 +1,10 @@
-import { deleteDoc, doc, getCount, getDoc, type Query, query, setDoc, where } from 'firebase/firestore/lite';
+import { doc, getCount, getDoc, type Query, query, setDoc, where, writeBatch } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
 import { auditEventSchema, draftDossierSchema } from '../../utils/dossier/schema';
 import { nurseSchema } from '../../utils/nurse/schema';
 import type { PublishSealRequest, PublishSealResponse } from '../../utils/server/contracts';
+import { deletionEventSchema, getDeletionEventId } from '../../utils/sync/deletionEvent';
 import { convertToBackendError } from './backendErrors';
 import { fetchPageById, fetchSealPage, queryByOwner, sealedDossierSchema } from './backendQueries';
 import { type Backend, BackendError } from './backendTypes';
@@ -45,8 +46,13 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
       sendAs(authUid, () => setDoc(doc(firestore, 'nurses', authUid), nurse, { merge: true })),
     saveDraft: (authUid, dossier) =>
       sendAs(authUid, () => setDoc(doc(firestore, 'dossiers', dossier.id), dossier)),
-    deleteDraft: (authUid, dossierId) =>
-      sendAs(authUid, () => deleteDoc(doc(firestore, 'dossiers', dossierId))),
+    deleteDraft: (authUid, event) =>
+      sendAs(authUid, () =>
+        writeBatch(firestore)
+          .delete(doc(firestore, 'dossiers', event.dossierId))
+          .set(doc(firestore, 'events', getDeletionEventId(event.dossierId, event.deviceId)), event)
+          .commit(),
+      ),
     saveEvent: (authUid, event) => sendAs(authUid, () => setDoc(doc(firestore, 'events', event.id), event)),
     async publishSeal(authUid, { sealedContent, sealedAt }) {
       await sendAs(authUid, () => callPublishSeal({ sealedContent, sealedAt }));
@@ -61,6 +67,10 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
     fetchDrafts: (authUid, cursor) =>
       sendAs(authUid, () =>
         fetchPageById(queryDossiers(authUid, 'draft'), draftDossierSchema.strip(), cursor),
+      ),
+    fetchDeletions: (authUid, cursor) =>
+      sendAs(authUid, () =>
+        fetchPageById(queryEvents(authUid, ['draft_deleted']), deletionEventSchema, cursor),
       ),
     countSealedDossiers: (authUid) => countDocuments(authUid, queryDossiers(authUid, 'sealed')),
     fetchSeals: (authUid, cursor) => sendAs(authUid, () => fetchSealPage(firestore, authUid, cursor)),

@@ -1,6 +1,7 @@
 import type { AuditEvent, DraftDossier } from '../../utils/dossier/schema';
 import type { Nurse } from '../../utils/nurse/schema';
 import type { Seal } from '../../utils/seal/seal';
+import type { DeletionEvent } from '../../utils/sync/deletionEvent';
 import type { UploadRefusal } from '../../utils/sync/syncItem';
 
 /** `unreachable` and `unauthenticated` are temporary. Any other value is a refusal by the server. */
@@ -37,13 +38,15 @@ export interface ServerSeal {
 export interface Backend {
   saveNurse(authUid: string, nurse: Nurse): Promise<void>;
   saveDraft(authUid: string, dossier: DraftDossier): Promise<void>;
-  deleteDraft(authUid: string, dossierId: string): Promise<void>;
+  /** Deletes the draft and stores `event` atomically. */
+  deleteDraft(authUid: string, event: DeletionEvent): Promise<void>;
   publishSeal(authUid: string, seal: Seal): Promise<void>;
   saveEvent(authUid: string, event: AuditEvent): Promise<void>;
 
   /** `unsupported` when the profile exists and fails this version's schema. */
   fetchNurse(authUid: string): Promise<Nurse | 'unsupported' | null>;
   fetchDrafts(authUid: string, cursor: string | null): Promise<Page<DraftDossier>>;
+  fetchDeletions(authUid: string, cursor: string | null): Promise<Page<DeletionEvent>>;
   countSealedDossiers(authUid: string): Promise<number>;
   /** In order of publication, so the last cursor later yields only the seals published since. */
   fetchSeals(authUid: string, cursor: string | null): Promise<Page<ServerSeal>>;

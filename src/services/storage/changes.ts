@@ -66,10 +66,11 @@ export function buildIncomingDraftChange(dossier: DraftDossier, random: RandomSo
   });
 }
 
-export function buildDeletionChange({ id, deviceId }: DraftDossier): Change {
+/** `deviceId` is the device on which the nurse deleted the draft. */
+export function buildDeletionChange(dossierId: string, deviceId: string): Change {
   return {
-    writes: [buildWrite(DOSSIER, id, { status: 'deleted', deviceId })],
-    updateState: (state) => removeDraft(state, id),
+    writes: [buildWrite(DOSSIER, dossierId, { status: 'deleted', deviceId })],
+    updateState: (state) => removeDraft(state, dossierId),
   };
 }
 

@@ -29,7 +29,7 @@ const storedDossierSchema = z.discriminatedUnion('status', [
     seal: sealSchema,
     deviceSecret: deviceSecretSchema.nullable(),
   }),
-  /** The tombstone of a deleted draft, with the device that had created it. */
+  /** The tombstone of a deleted draft, with the device that deleted it. */
   z.strictObject({ status: z.literal('deleted'), deviceId: idSchema }),
 ]);
 export type StoredDossier = z.infer<typeof storedDossierSchema>;

@@ -82,16 +82,36 @@ test('gives up the deletion of a draft that its phone sealed first', async () =>
   expect((await other.actions.readSealedDossier(DOSSIER_ID)).check.status).toBe('valid');
 });
 
-test('deletes again a draft that a late upload put back on the server', async () => {
-  const { backend, author, dossier } = await startTwoPhones();
-  author.actions.deleteDraft(DOSSIER_ID);
-  await author.actions.syncNow();
-  await backend.saveDraft(AUTH_UID, dossier);
+test('uploads the next edit of its own draft after another phone deleted it', async () => {
+  const { backend, author, other } = await startTwoPhones();
+  other.actions.deleteDraft(DOSSIER_ID);
+  await syncInOrder(other, author);
 
+  editContext(author, DOSSIER_ID, 'edited');
   await author.actions.syncNow();
 
-  expect(author.getState().drafts).toEqual({});
-  expect(backend.documents.drafts.size).toBe(0);
+  expect(author.getState().syncItems).toEqual([]);
+  expect(getContext(await startAccount(createTestDevice(backend)), DOSSIER_ID)).toBe('edited');
+});
+
+test('receives the seal of a draft that it had deleted', async () => {
+  const { author, other, dossier } = await startTwoPhones();
+  other.actions.deleteDraft(DOSSIER_ID);
+  await syncInOrder(other, author);
+  const seal = await author.actions.sealDraft(buildFrozenDossier(dossier));
+
+  await syncInOrder(author, other);
+
+  expect((await other.actions.readSealedDossier(DOSSIER_ID)).seal).toEqual(seal);
+});
+
+test('keeps the draft of another phone when the server has lost it', async () => {
+  const { backend, other } = await startTwoPhones();
+  backend.documents.drafts.clear();
+
+  await other.actions.syncNow();
+
+  expect(other.getState().drafts).toHaveProperty(DOSSIER_ID);
 });
 
 test('uploads again an edit that a late upload overwrote on the server', async () => {

@@ -28,7 +28,14 @@ async function sendDossier(
   } else if (kind === 'seal' && dossier?.status === 'sealed') {
     await sender.send((backend, authUid) => backend.publishSeal(authUid, dossier.seal));
   } else if (kind === 'deletion' && dossier?.status === 'deleted') {
-    await sender.send((backend, authUid) => backend.deleteDraft(authUid, id));
+    await sender.send((backend, authUid) =>
+      backend.deleteDraft(authUid, {
+        authUid,
+        dossierId: id,
+        eventType: 'draft_deleted',
+        deviceId: dossier.deviceId,
+      }),
+    );
   }
 }
 

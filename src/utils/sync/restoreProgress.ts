@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { idSchema } from '../seal/v1/fields';
-
 /** How far this device has read the server's documents. It is stored, so a restore resumes. */
 export const restoreProgressSchema = z.strictObject({
   isComplete: z.boolean(),
@@ -12,8 +10,6 @@ export const restoreProgressSchema = z.strictObject({
   eventCursor: z.string().nullable(),
   /** Number of events on the server that this device holds. */
   knownEventCount: z.int().nonnegative(),
-  /** The drafts that the server held at the last fetch. */
-  serverDraftIds: z.array(idSchema),
 });
 export type RestoreProgress = z.infer<typeof restoreProgressSchema>;
 
@@ -23,5 +19,4 @@ export const INITIAL_RESTORE_PROGRESS: RestoreProgress = {
   fetchedSealCount: 0,
   eventCursor: null,
   knownEventCount: 0,
-  serverDraftIds: [],
 };

@@ -85,6 +85,42 @@ test('restores a profile to which a later version added a field', async () => {
   expect((await startNewPhone(account)).getState().nurse).toEqual(nurse);
 });
 
+test('asks for an update when the profile on the server fails the schema', async () => {
+  const account = await createAccount();
+  const nurse = buildNurse({ authUid: account.authUid });
+  await adminFirestore.doc(`nurses/${account.authUid}`).set({ ...nurse, signatureStrokes: 'later format' });
+
+  expect((await startNewPhone(account)).getState()).toMatchObject({
+    nurse: null,
+    restoreStatus: 'unsupported',
+  });
+});
+
+test('keeps its copy of a draft that a later version rewrote', async () => {
+  const account = await createAccount();
+  const oldPhone = await startNewPhone(account);
+  const { id } = addOwnDraft(oldPhone, { id: randomUUID() });
+  await oldPhone.actions.syncNow();
+  const newPhone = await startNewPhone(account);
+  await adminFirestore.doc(`dossiers/${id}`).update({ phase: 'laterPhase' });
+
+  await newPhone.actions.syncNow();
+
+  expect(newPhone.getState().drafts).toHaveProperty(id);
+});
+
+test('does not import on a new phone a draft that the old one deleted', async () => {
+  const account = await createAccount();
+  const oldPhone = await startNewPhone(account);
+  const exportedDraft = addOwnDraft(oldPhone, { id: randomUUID() });
+  oldPhone.actions.deleteDraft(exportedDraft.id);
+  await oldPhone.actions.syncNow();
+
+  const { actions } = await startNewPhone(account);
+
+  expect(await actions.importDraft(exportedDraft)).toBe(false);
+});
+
 type SealedAccount = Awaited<ReturnType<typeof createAccountWithSeal>>;
 
 test.each<[string, (sealed: SealedAccount) => Promise<unknown>]>([
@@ -99,6 +135,11 @@ test.each<[string, (sealed: SealedAccount) => Promise<unknown>]>([
   [
     'its owner is changed',
     ({ dossierId }) => adminFirestore.doc(`dossiers/${dossierId}`).update({ authUid: 'other' }),
+  ],
+  ['its seal document is deleted', ({ seal }) => adminFirestore.doc(`seals/${seal.verifyToken}`).delete()],
+  [
+    'its receivedAt is malformed',
+    ({ seal }) => adminFirestore.doc(`seals/${seal.verifyToken}`).update({ receivedAt: 7 }),
   ],
   [
     'its sealedAt is malformed',

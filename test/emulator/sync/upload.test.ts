@@ -59,7 +59,7 @@ test('syncs a profile, a draft, a deletion and an event whose acknowledgements a
     store.actions.deleteDraft(deletedDraft.id);
     store.actions.recordAuditEvent(randomUUID(), 'qr_shown');
   });
-  expect(await listDocuments('events', account.authUid)).toHaveLength(1);
+  expect(await listDocuments('events', account.authUid)).toHaveLength(2);
   expect(store.getState().syncItems).toHaveLength(4);
 
   await store.actions.syncNow();
@@ -87,6 +87,43 @@ test('leaves a seal untouched when a draft upload arrives after it', async () =>
   await expect(device.backend.saveDraft(account.authUid, dossier)).rejects.toThrow('not_authorised');
 
   expect(await listDocuments('dossiers', account.authUid)).toMatchObject([{ status: 'sealed' }]);
+});
+
+test('leaves a draft deleted when its upload arrives after the deletion', async () => {
+  const { account, device, store } = await startNewAccount();
+  const dossier = addOwnDraft(store, { id: randomUUID() });
+  store.actions.deleteDraft(dossier.id);
+  await store.actions.syncNow();
+
+  await expect(device.backend.saveDraft(account.authUid, dossier)).rejects.toThrow('not_authorised');
+
+  expect(await listDocuments('dossiers', account.authUid)).toEqual([]);
+});
+
+test('publishes the seal of a draft that another phone deleted', async () => {
+  const { account, store } = await startNewAccount();
+  const dossier = addOwnDraft(store, { id: randomUUID() });
+  await store.actions.syncNow();
+  const otherPhone = await startAccount(await createEmulatorDevice(account), account.authUid);
+  otherPhone.actions.deleteDraft(dossier.id);
+  await otherPhone.actions.syncNow();
+  await store.actions.syncNow();
+
+  await store.actions.sealDraft(buildFrozenDossier(dossier));
+  await store.actions.syncNow();
+
+  expect(await listDocuments('seals', account.authUid)).toMatchObject([{ dossierId: dossier.id }]);
+});
+
+test('keeps a field that a later version added to the profile', async () => {
+  const { account, store } = await startNewAccount();
+  const nurse = buildNurse({ authUid: account.authUid });
+  await adminFirestore.doc(`nurses/${account.authUid}`).set({ ...nurse, laterField: true });
+
+  store.actions.saveNurse(nurse);
+  await store.actions.syncNow();
+
+  expect(await listDocuments('nurses', account.authUid)).toMatchObject([{ laterField: true }]);
 });
 
 test('sends nothing for an account while a colleague is signed in', async () => {
