@@ -5,6 +5,7 @@ import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Heading } from './Heading';
 import { RegisterSheetContext } from './SheetHost';
 import { SPACING } from './theme/tokens';
@@ -51,6 +52,7 @@ export function Sheet({ title, message, onDismiss, children }: PropsWithChildren
             {message !== undefined && <AppText color="muted">{message}</AppText>}
             {children}
           </ScrollView>
+          <DoubleTapGuard />
         </View>
       </Modal>
     </Portal>

@@ -24,3 +24,14 @@ test('a double tap on the acknowledgement of conflicting times does not seal', a
   await getButton(page, 'Revenir au récapitulatif').click();
   expect(await page.getByRole('heading', { level: 1 }).innerText()).toBe('Récapitulatif');
 });
+
+test('a double tap on Delete draft does not confirm the deletion', async () => {
+  const { page } = await openApp({ drafts: [buildCertifiedDraft()] });
+  await openDraft(page);
+  await getButton(page, 'Options du dossier').click();
+
+  await getButton(page, 'Supprimer le brouillon').dblclick();
+
+  await getButton(page, 'Annuler').click();
+  expect(await page.getByRole('heading', { level: 1 }).innerText()).toBe('Récapitulatif');
+});

@@ -15,6 +15,3 @@ jest.mock('expo-font', () => ({
   isLoaded: () => true,
   useFonts: () => [true, null],
 }));
-
-// Jest has no hit testing, so the guard would only add a timer that fires outside of act().
-jest.mock('../../src/screens/dossier/DoubleTapGuard', () => ({ DoubleTapGuard: () => null }));

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { DoubleTapGuard } from '../dossier/DoubleTapGuard';
+import { GuardedScreen } from '../navigation/GuardedScreen';
 import { Stack } from '../navigation/stack';
 import { ArchiveDetailScreen } from './ArchiveDetailScreen';
 import { QrCodeScreen } from './QrCodeScreen';
@@ -17,12 +17,7 @@ export type ArchiveRoutes = {
 };
 
 function renderGuard({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <>
-      {children}
-      <DoubleTapGuard />
-    </>
-  );
+  return <GuardedScreen>{children}</GuardedScreen>;
 }
 
 export function renderArchiveScreens(): ReactNode {

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { CallFormParams } from '../../hooks/dossier/useCallForm';
+import { GuardedScreen } from '../navigation/GuardedScreen';
 import { Stack } from '../navigation/stack';
 import { CallLogScreen } from './CallLogScreen';
-import { DoubleTapGuard } from './DoubleTapGuard';
 import { DraftGate } from './DraftGate';
 import { DraftStepScreen } from './DraftStepScreen';
 import { ForensicObstacleScreen } from './ForensicObstacleScreen';
@@ -22,10 +22,9 @@ interface GateLayoutProps {
 
 function renderGate({ route, children }: GateLayoutProps): ReactElement {
   return (
-    <>
+    <GuardedScreen>
       <DraftGate dossierId={route.params.dossierId}>{children}</DraftGate>
-      <DoubleTapGuard />
-    </>
+    </GuardedScreen>
   );
 }
 
