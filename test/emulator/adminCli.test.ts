@@ -1,4 +1,4 @@
-import { spawnSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 
 import { adminAuth, adminFirestore } from '../../dev/emulators/admin';
 import { EMULATOR_HOST, PORTS, PROJECT_ID } from '../../dev/emulators/config';
@@ -8,16 +8,26 @@ import { buildOwnSeal, callPublishSeal } from '../support/server/publishSeals';
 import { callRedeemCode, createUnknownEmail, obtainCode } from '../support/server/signInCodes';
 import { waitUntil } from '../support/waitUntil';
 
-function runAdmin(...cliArguments: string[]) {
-  return spawnSync('npm', ['run', '--silent', 'admin', '--', ...cliArguments], {
-    encoding: 'utf8',
-    env: {
-      ...process.env,
-      GOOGLE_CLOUD_PROJECT: PROJECT_ID,
-      FIREBASE_AUTH_EMULATOR_HOST: `${EMULATOR_HOST}:${PORTS.auth}`,
-      FIRESTORE_EMULATOR_HOST: `${EMULATOR_HOST}:${PORTS.firestore}`,
-      METADATA_SERVER_DETECTION: 'none',
-    },
+interface CommandResult {
+  status: number | null;
+  stdout: string;
+  stderr: string;
+}
+
+/** Asynchronous, since a blocked event loop would reuse keep-alive sockets that the emulator has closed. */
+function runAdmin(...cliArguments: string[]): Promise<CommandResult> {
+  const env = {
+    ...process.env,
+    GOOGLE_CLOUD_PROJECT: PROJECT_ID,
+    FIREBASE_AUTH_EMULATOR_HOST: `${EMULATOR_HOST}:${PORTS.auth}`,
+    FIRESTORE_EMULATOR_HOST: `${EMULATOR_HOST}:${PORTS.firestore}`,
+    METADATA_SERVER_DETECTION: 'none',
+  };
+  const npmArguments = ['run', '--silent', 'admin', '--', ...cliArguments];
+  return new Promise((resolve) => {
+    const child = execFile('npm', npmArguments, { env }, (_error, stdout, stderr) =>
+      resolve({ status: child.exitCode, stdout, stderr }),
+    );
   });
 }
 
@@ -28,7 +38,7 @@ async function readRole(authUid: string) {
 test('grant-role creates an account that has the role', async () => {
   const email = createUnknownEmail();
 
-  const { status } = runAdmin('grant-role', email.toUpperCase());
+  const { status } = await runAdmin('grant-role', email.toUpperCase());
 
   expect(status).toBe(0);
   expect(await readRole((await adminAuth.getUserByEmail(email)).uid)).toEqual({ role: 'nurse' });
@@ -37,7 +47,7 @@ test('grant-role creates an account that has the role', async () => {
 test('grant-role creates an account that signs in with an emailed code', async () => {
   const email = createUnknownEmail();
 
-  runAdmin('grant-role', email);
+  await runAdmin('grant-role', email);
 
   expect((await callRedeemCode(email, await obtainCode(email))).result).toBeDefined();
 });
@@ -45,7 +55,7 @@ test('grant-role creates an account that signs in with an emailed code', async (
 test('grant-role keeps an existing account', async () => {
   const { authUid, email } = await createAccount({ hasRole: false });
 
-  const { stdout } = runAdmin('grant-role', email);
+  const { stdout } = await runAdmin('grant-role', email);
 
   expect(stdout).toContain(`existing account ${authUid}`);
   expect(await readRole(authUid)).toEqual({ role: 'nurse' });
@@ -54,7 +64,7 @@ test('grant-role keeps an existing account', async () => {
 test('revoke-role takes effect on a session that is already open', async () => {
   const nurse = await createSignedInAccount();
 
-  runAdmin('revoke-role', nurse.email);
+  await runAdmin('revoke-role', nurse.email);
 
   expect((await callPublishSeal(nurse, buildOwnSeal(nurse))).refusalReason).toBe('role_missing');
 });
@@ -65,7 +75,7 @@ test('revoke-sessions revokes earlier sessions and keeps the role', async () => 
   const { auth_time: signInTimeS } = await adminAuth.verifyIdToken(idToken);
   await waitUntil(() => Date.now() / 1000 > signInTimeS + 1);
 
-  runAdmin('revoke-sessions', email);
+  await runAdmin('revoke-sessions', email);
 
   await expect(adminAuth.verifyIdToken(idToken, true)).rejects.toMatchObject({
     code: 'auth/id-token-revoked',
@@ -81,6 +91,6 @@ test.each([
     ['delete', 'nobody@example.org'],
     'Usage: npm run admin -- grant-role|revoke-role|revoke-sessions <email>',
   ],
-])('fails with one line for the arguments %j', (cliArguments, message) => {
-  expect(runAdmin(...cliArguments)).toMatchObject({ status: 1, stderr: `${message}\n` });
+])('fails with one line for the arguments %j', async (cliArguments, message) => {
+  expect(await runAdmin(...cliArguments)).toMatchObject({ status: 1, stderr: `${message}\n` });
 });
