@@ -1,5 +1,6 @@
 import { logger } from 'firebase-functions/logger';
 
+import { raceWithTimeout } from '../../../src/utils/raceWithTimeout';
 import { verifyTokenSchema } from '../../../src/utils/seal/v1/fields';
 import { getErrorCode } from '../getErrorCode';
 import type { Answer } from './answer';
@@ -19,16 +20,11 @@ export async function resolveAnswer(
   lookUp: (verifyToken: string) => Promise<Answer>,
 ): Promise<Answer> {
   if (verifyToken === null) return { status: 'malformed_link' };
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const timeout = new Promise<never>((_resolve, reject) => {
-    timer = setTimeout(() => reject(new DOMException('Lookup timed out', 'TimeoutError')), LOOKUP_TIMEOUT_MS);
-  });
   try {
-    return await Promise.race([lookUp(verifyToken), timeout]);
+    const timeoutError = new DOMException('Lookup timed out', 'TimeoutError');
+    return await raceWithTimeout(lookUp(verifyToken), LOOKUP_TIMEOUT_MS, timeoutError);
   } catch (error) {
     logger.error('Seal lookup failed', { errorCode: getErrorCode(error) });
     return { status: 'unavailable' };
-  } finally {
-    clearTimeout(timer);
   }
 }

@@ -1,5 +1,5 @@
+import { createRetryingTask } from '../../services/sync/retryingTask';
 import type { Services } from '../../services/types';
-import { getRetryDelayMs } from '../../utils/sync/retryDelay';
 import type { AccountState, AccountStore } from '../account/accountState';
 import { type QueuedDictation, transcribeDictation } from './transcribeDictation';
 
@@ -21,51 +21,45 @@ function getQueueKey(state: AccountState): string {
 export function startDictationQueue(store: AccountStore, services: QueueServices): () => void {
   let isStopped = false;
   let isRunning = false;
-  let attemptCount = 0;
-  let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-  async function runQueue(): Promise<void> {
-    if (isRunning || isStopped) return;
-    clearTimeout(retryTimer);
+  const task = createRetryingTask(async () => {
     const [next] = listQueuedDictations(store.getState());
-    if (!next) {
-      attemptCount = 0;
-      return;
-    }
+    if (!next) return 'done';
 
     isRunning = true;
     // The storage banner reports a storage failure, and the dictation stays queued.
-    const outcome = await transcribeDictation(store, services.transcription, next, () => isStopped).catch(
+    const result = await transcribeDictation(store, services.transcription, next, () => isStopped).catch(
       () => 'retry',
     );
     isRunning = false;
 
     const isStillFirst = listQueuedDictations(store.getState())[0]?.dictation.id === next.dictation.id;
-    if (outcome === 'done' || !isStillFirst) {
-      attemptCount = 0;
-      void runQueue();
-    } else if (!isStopped) {
-      attemptCount += 1;
-      retryTimer = setTimeout(runQueue, getRetryDelayMs(attemptCount));
-    }
+    if (result === 'retry' && isStillFirst) return 'retry';
+    runQueue();
+    return 'done';
+  });
+
+  /** Does nothing during an attempt: the next one would skip its backoff. */
+  function runQueue(): void {
+    if (!isRunning) void task.runNow();
   }
 
   const unsubscribeFunctions = [
     store.subscribe((state, previousState) => {
-      if (getQueueKey(state) !== getQueueKey(previousState)) void runQueue();
+      if (getQueueKey(state) !== getQueueKey(previousState)) runQueue();
     }),
     services.network.subscribe((isConnected) => {
-      if (isConnected) void runQueue();
+      if (isConnected) runQueue();
     }),
     services.appState.subscribe((status) => {
-      if (status === 'active') void runQueue();
+      if (status === 'active') runQueue();
     }),
   ];
-  void runQueue();
+  runQueue();
 
   return () => {
     isStopped = true;
-    clearTimeout(retryTimer);
+    task.stop();
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
   };
 }

@@ -1,4 +1,5 @@
 import type { TranscriptionService } from '../../services/firebase/transcriptionTypes';
+import type { TaskResult } from '../../services/sync/retryingTask';
 import { appendTranscript, recordProviderError, updateDictation } from '../../utils/dictation/dictations';
 import type { Dictation } from '../../utils/dossier/schema';
 import type { AccountStore } from '../account/accountState';
@@ -28,7 +29,7 @@ export async function transcribeDictation(
   transcription: TranscriptionService,
   { dossierId, dictation }: QueuedDictation,
   isStopped: () => boolean,
-): Promise<'done' | 'retry'> {
+): Promise<TaskResult> {
   const { actions } = store;
   const getText = (): string | undefined => store.getState().drafts[dossierId]?.dossier.contextText;
   const initialText = getText();

@@ -1,5 +1,6 @@
 import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
+import { raceWithTimeout } from '../../utils/raceWithTimeout';
 import type { LocationService, PositionResult } from './types';
 
 const FIX_TIMEOUT_MS = 15_000;
@@ -22,18 +23,12 @@ async function requestFix(): Promise<PositionResult> {
 
 export const locationService: LocationService = {
   async getPosition() {
-    let timer: ReturnType<typeof setTimeout> | undefined;
     try {
       if (!(await requestForegroundPermissionsAsync()).granted) return { status: 'denied' };
-      const timeout = new Promise<PositionResult>((resolve) => {
-        timer = setTimeout(() => resolve(UNAVAILABLE), FIX_TIMEOUT_MS);
-      });
-      return await Promise.race([requestFix(), timeout]);
+      return await raceWithTimeout(requestFix(), FIX_TIMEOUT_MS, new Error('Position request timed out'));
     } catch {
-      // The module rejects when location is switched off or no provider answers.
+      // Besides the timeout, the module rejects when location is switched off or no provider responds.
       return UNAVAILABLE;
-    } finally {
-      clearTimeout(timer);
     }
   },
 };

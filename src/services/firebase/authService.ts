@@ -11,6 +11,7 @@ import { doc, getDoc } from 'firebase/firestore/lite';
 import { httpsCallable } from 'firebase/functions';
 
 import { AuthError } from '../../utils/auth/authError';
+import { raceWithTimeout } from '../../utils/raceWithTimeout';
 import type {
   RedeemSignInCodeRequest,
   RedeemSignInCodeResponse,
@@ -23,13 +24,12 @@ import type { FirebaseConnection } from './connection';
 /** Firestore Lite has no timeout of its own. */
 const AUTH_TIMEOUT_MS = 45_000;
 
-function sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new AuthError('offline')), AUTH_TIMEOUT_MS);
-    void request()
-      .then(resolve, (error: unknown) => reject(convertToAuthError(error)))
-      .finally(() => clearTimeout(timer));
-  });
+async function sendRequest<Result>(request: () => Promise<Result>): Promise<Result> {
+  try {
+    return await raceWithTimeout(request(), AUTH_TIMEOUT_MS, new AuthError('offline'));
+  } catch (error) {
+    throw convertToAuthError(error);
+  }
 }
 
 export function createFirebaseAuthService({ auth, firestore, functions }: FirebaseConnection): AuthService {
