@@ -52,6 +52,8 @@ export function createCamera(outputDirectory: string, onViolation: (violation: s
       await page.mouse.move(0, 0);
       for (const { suffix, colorScheme, viewport, isAudited } of VARIANTS) {
         await page.setViewportSize(viewport);
+        // Chromium drops the scheme's change event if a render, such as that of a resize, reads the query first.
+        await page.waitForTimeout(LAYOUT_DELAY_MS);
         await page.emulateMedia({ colorScheme });
         await waitForLayout(page, colorScheme);
         await scrollTo?.evaluate((element) => element.scrollIntoView({ block: 'center' }));

@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { adminFirestore } from '../../../dev/emulators/admin';
+import { getDeletionEventId } from '../../../src/utils/sync/deletionEvent';
 import {
   buildCallLog,
   buildCertifiedDraft,
   buildDeceased,
   buildDraftRecord,
   buildExaminedDraft,
+  DEVICE_ID,
   SEALED_AT,
 } from '../../builders/dossiers';
 import { getButton, waitForHeading } from '../../e2e/pages/accountPage';
@@ -138,6 +140,9 @@ export async function captureDeletedDraft({ captureScreen }: Camera): Promise<vo
   const { app, dossierId } = await openOtherDeviceDraft();
   await app.setDevice({ isOffline: true });
   await adminFirestore.doc(`dossiers/${dossierId}`).delete();
+  await adminFirestore
+    .doc(`events/${getDeletionEventId(dossierId, DEVICE_ID)}`)
+    .set({ authUid: app.account.authUid, dossierId, eventType: 'draft_deleted', deviceId: DEVICE_ID });
   await app.setDevice({ isOffline: false });
   await waitForHeading(app.page, 'Ce brouillon n’est plus ouvert');
   await captureScreen(app.page, 'draft-gone');

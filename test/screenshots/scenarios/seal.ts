@@ -96,3 +96,8 @@ export async function captureInterventionPdf({ capturePdf }: Camera): Promise<vo
   await openArchiveDetail(app.page, 'Delorme');
   await capturePdf((await shareAttestation(app)).bytes, 'attestation-intervention');
 }
+
+export async function captureMissingDeathTime({ captureScreen }: Camera): Promise<void> {
+  const { page } = await openConfirmation({ drafts: [buildCertifiedDraft({ deathTime: null })] });
+  await captureScreen(page, 'seal-confirmation-no-death-time');
+}
