@@ -2,19 +2,19 @@ import { createI18n } from './createI18n';
 import { englishStrings } from './englishStrings';
 import { frenchStrings } from './frenchStrings';
 
-function flattenStrings(strings, prefix = '') {
+function flattenStrings(strings: object, prefix = ''): [key: string, text: string][] {
   return Object.entries(strings).flatMap(([key, value]) =>
     typeof value === 'string' ? [[prefix + key, value]] : flattenStrings(value, `${prefix}${key}.`),
   );
 }
 
-function listPlaceholders(strings) {
+function listPlaceholders(strings: object): Record<string, string[]> {
   return Object.fromEntries(
     flattenStrings(strings).map(([key, text]) => [key, (text.match(/{{(?!count)\w+/g) ?? []).sort()]),
   );
 }
 
-function findFrenchKeys(pattern) {
+function findFrenchKeys(pattern: RegExp): string[] {
   return flattenStrings(frenchStrings)
     .filter(([, text]) => pattern.test(text))
     .map(([key]) => key);

@@ -37,12 +37,12 @@ export function createFakeBackend({ pageSize = 25 } = {}): FakeBackend {
   const uidsWithoutRole = new Set<string>();
   let isOnline = true;
 
-  async function read<Result>(getResult: () => Result): Promise<Result> {
+  async function handleRead<Result>(getResult: () => Result): Promise<Result> {
     if (!isOnline) throw new BackendError('unreachable');
     return JSON.parse(JSON.stringify(getResult() ?? null));
   }
 
-  async function write(authUid: string, apply: () => unknown): Promise<void> {
+  async function handleWrite(authUid: string, apply: () => unknown): Promise<void> {
     if (!isOnline) throw new BackendError('unreachable');
     if (uidsWithoutRole.has(authUid)) throw new BackendError('not_authorised');
     apply();
@@ -100,31 +100,32 @@ export function createFakeBackend({ pageSize = 25 } = {}): FakeBackend {
       else uidsWithoutRole.add(authUid);
     },
 
-    saveNurse: (authUid, nurse) => write(authUid, () => documents.nurses.set(authUid, nurse)),
+    saveNurse: (authUid, nurse) => handleWrite(authUid, () => documents.nurses.set(authUid, nurse)),
     saveDraft: (authUid, dossier) =>
-      write(authUid, () => {
+      handleWrite(authUid, () => {
         assertWritableDraft(authUid, dossier.id);
         if (documents.deletions.has(getDeletionEventId(dossier.id, dossier.deviceId)))
           throw new BackendError('not_authorised');
         documents.drafts.set(dossier.id, dossier);
       }),
     deleteDraft: (authUid, event) =>
-      write(authUid, () => {
+      handleWrite(authUid, () => {
         const id = getDeletionEventId(event.dossierId, event.deviceId);
         assertWritableDraft(authUid, event.dossierId);
         documents.drafts.delete(event.dossierId);
         documents.deletions.set(id, { ...event, id });
       }),
-    publishSeal: (authUid, seal) => write(authUid, () => publishSeal(authUid, seal)),
-    saveEvent: (authUid, event) => write(authUid, () => documents.events.set(event.id, event)),
+    publishSeal: (authUid, seal) => handleWrite(authUid, () => publishSeal(authUid, seal)),
+    saveEvent: (authUid, event) => handleWrite(authUid, () => documents.events.set(event.id, event)),
 
-    fetchNurse: (authUid) => read(() => documents.nurses.get(authUid) ?? null),
-    fetchDrafts: (authUid, cursor) => read(() => getPageById(listOwned(documents.drafts, authUid), cursor)),
+    fetchNurse: (authUid) => handleRead(() => documents.nurses.get(authUid) ?? null),
+    fetchDrafts: (authUid, cursor) =>
+      handleRead(() => getPageById(listOwned(documents.drafts, authUid), cursor)),
     fetchDeletions: (authUid, cursor) =>
-      read(() => getPageById(listOwned(documents.deletions, authUid), cursor)),
-    countSealedDossiers: (authUid) => read(() => listOwned(documents.seals, authUid).length),
+      handleRead(() => getPageById(listOwned(documents.deletions, authUid), cursor)),
+    countSealedDossiers: (authUid) => handleRead(() => listOwned(documents.seals, authUid).length),
     fetchSeals: (authUid, cursor) =>
-      read(() => {
+      handleRead(() => {
         const startIndex = Number(cursor ?? 0);
         const seals = listOwned(documents.seals, authUid).slice(startIndex, startIndex + pageSize);
         return {
@@ -134,8 +135,9 @@ export function createFakeBackend({ pageSize = 25 } = {}): FakeBackend {
         };
       }),
     // A dossier and its seal are one entry here, so none is ever orphaned.
-    fetchSealedDossiers: (_authUid, cursor) => read(() => ({ items: [], cursor, hasMore: false })),
-    countEvents: (authUid) => read(() => listOwned(documents.events, authUid).length),
-    fetchEvents: (authUid, cursor) => read(() => getPageById(listOwned(documents.events, authUid), cursor)),
+    fetchSealedDossiers: (_authUid, cursor) => handleRead(() => ({ items: [], cursor, hasMore: false })),
+    countEvents: (authUid) => handleRead(() => listOwned(documents.events, authUid).length),
+    fetchEvents: (authUid, cursor) =>
+      handleRead(() => getPageById(listOwned(documents.events, authUid), cursor)),
   };
 }

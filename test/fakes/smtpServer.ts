@@ -9,7 +9,6 @@ export interface ReceivedEmail {
   to: string;
   subject: string;
   text: string;
-  html: string;
 }
 
 export interface SmtpServer {
@@ -32,8 +31,8 @@ export async function startSmtpServer({ port, onEmail }: SmtpServerOptions): Pro
     closeTimeout: 100,
     onAuth: ({ username }, _session, callback) => callback(null, { user: username }),
     onData: (stream, { envelope }, callback) => {
-      simpleParser(stream).then(({ subject = '', text = '', html }) => {
-        for (const { address } of envelope.rcptTo) onEmail({ to: address, subject, text, html: html || '' });
+      simpleParser(stream).then(({ subject = '', text = '' }) => {
+        for (const { address } of envelope.rcptTo) onEmail({ to: address, subject, text });
         callback();
       }, callback);
     },

@@ -52,7 +52,7 @@ function sendJson(response: ServerResponse, status: number, body: object): void 
   response.writeHead(status, { 'content-type': 'application/json' }).end(JSON.stringify(body));
 }
 
-function answerAudio(response: ServerResponse, audio: Buffer): void {
+function sendReply(response: ServerResponse, audio: Buffer): void {
   const [, command, argument = ''] = /^(status|text|body|hang|reset):(.*)$/s.exec(audio.toString()) ?? [];
   if (command === 'hang') return;
   if (command === 'reset') response.destroy();
@@ -62,7 +62,7 @@ function answerAudio(response: ServerResponse, audio: Buffer): void {
 }
 
 /**
- * Starts a stand-in for the speech provider on the loopback interface. The audio bytes select the
+ * Starts a fake speech provider on the loopback interface. The audio bytes select the
  * reply: `status:<code>`, `text:<transcript>`, `body:<raw body>`, `hang:` (no reply) or `reset:`
  * (dropped connection). Any other audio gets `FAKE_TRANSCRIPT`.
  */
@@ -79,7 +79,7 @@ export async function startSpeechProviderServer({
       parseSpeechRequest(request).then(
         (speechRequest) => {
           onRequest?.(speechRequest);
-          answerAudio(response, speechRequest.audio);
+          sendReply(response, speechRequest.audio);
         },
         (error: unknown) => sendJson(response, 400, { error: String(error) }),
       );

@@ -93,22 +93,22 @@ const STEPS: Record<string, Step> = {
     );
   },
   syncNow: (_model, { store }) => void store.actions.syncNow(),
-  wait: (_model, simulation, index) => simulation.advanceTime(pickItem(DURATIONS_MS, index) ?? 0),
+  advanceTime: (_model, simulation, index) => simulation.advanceTime(pickItem(DURATIONS_MS, index) ?? 0),
   releaseDelayedCall(_model, { faults: { delayedCalls } }, index) {
     delayedCalls.splice(index % delayedCalls.length, 1)[0]?.();
   },
-  restart: (_model, simulation) => simulation.kill(),
+  restartApp: (_model, simulation) => simulation.killProcess(),
 };
 
 /** Listed a second time, which doubles their frequency. */
-const FREQUENT_STEPS = ['addDraft', 'editDraft', 'syncNow', 'wait', 'releaseDelayedCall'];
+const FREQUENT_STEPS = ['addDraft', 'editDraft', 'syncNow', 'advanceTime', 'releaseDelayedCall'];
 
 function buildCommand(name: string, index: number): fc.AsyncCommand<Model, Simulation> {
   return {
     check: () => true,
     async run(model, simulation) {
       await STEPS[name]?.(model, simulation, index);
-      await simulation.settle();
+      await simulation.runUntilIdle();
       assertSyncedItemsReachedServer(model, simulation);
       assertDeletedDraftsStayDeleted(simulation);
     },

@@ -16,11 +16,11 @@ const SCHEDULE_COUNT = Number(process.env.FAULT_SCHEDULE_COUNT ?? 1_000);
 const TEST_TIMEOUT_MS = 15 * 60 * 1000;
 
 /** Ends the faults, delivers what is still in transit, and restarts the app on what its disk holds. */
-async function recover(simulation: Simulation): Promise<void> {
+async function recoverFromFaults(simulation: Simulation): Promise<void> {
   simulation.faults.stopInjecting();
-  simulation.kill();
+  simulation.killProcess();
   simulation.releaseDelayedCalls();
-  await simulation.settle();
+  await simulation.runUntilIdle();
   await simulation.store.actions.syncNow();
 }
 
@@ -34,10 +34,10 @@ test(
     const property = fc.asyncProperty(commandsArbitrary, faultPlanArbitrary, async (commands, faultPlan) => {
       const model = new Model();
       const simulation = new Simulation(createFaultInjector(faultPlan, () => totals.faults++));
-      await simulation.settle();
+      await simulation.runUntilIdle();
 
       await fc.asyncModelRun(() => ({ model, real: simulation }), commands);
-      await recover(simulation);
+      await recoverFromFaults(simulation);
 
       await assertAcknowledgedEditsSurvived(model, simulation.store);
       await assertServerMatchesDevice(model, simulation);

@@ -26,7 +26,7 @@ export class Simulation {
   constructor(readonly faults: FaultInjector) {}
 
   get store(): AccountStore {
-    if (this.openStore === null) throw new Error('No open store: call settle first');
+    if (this.openStore === null) throw new Error('No open store: call runUntilIdle first');
     return this.openStore;
   }
 
@@ -35,7 +35,7 @@ export class Simulation {
     return this.receivedWrites.has(serializeCanonicalJson([methodName, payload]));
   }
 
-  kill(): void {
+  killProcess(): void {
     this.process.isAlive = false;
   }
 
@@ -49,16 +49,16 @@ export class Simulation {
   }
 
   /** Lets the app run until it waits, and starts it again for as long as it is dead or fails to open. */
-  async settle(): Promise<void> {
+  async runUntilIdle(): Promise<void> {
     await drainMicrotasks();
     while (!this.process.isAlive || this.openStore === null) {
       if (this.process.isAlive) this.faults.delayedCalls.pop()?.();
-      else this.launch();
+      else this.launchProcess();
       await drainMicrotasks();
     }
   }
 
-  private launch(): void {
+  private launchProcess(): void {
     const { device, faults } = this;
     const process: AppProcess = { isAlive: true };
     this.process = process;

@@ -15,6 +15,10 @@ test.each([
   expect(getCallerNetwork(firstAddress)).toBe(getCallerNetwork(secondAddress));
 });
 
+test('separates two /64 prefixes', () => {
+  expect(getCallerNetwork('2001:db8:1:2::1')).not.toBe(getCallerNetwork('2001:db8:1:3::1'));
+});
+
 test('groups all requests without the header', () => {
   expect(getCallerNetwork(undefined)).toBe('');
 });

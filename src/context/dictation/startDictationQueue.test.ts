@@ -116,10 +116,8 @@ test('leaves a sealed dossier untouched by a late transcript', async () => {
 
   await finishRequest();
 
-  expect([store.getState().drafts, (await store.actions.readSealedDossier(DOSSIER_ID)).seal]).toEqual([
-    {},
-    seal,
-  ]);
+  expect(store.getState().drafts).toEqual({});
+  expect((await store.actions.readSealedDossier(DOSSIER_ID)).seal).toEqual(seal);
 });
 
 test('uses no retry while offline', async () => {

@@ -186,5 +186,5 @@ test('asks for an update when a seal has a newer format', async () => {
 test('rejects when a dossier cannot be written', async () => {
   device.failures.inject('database.setMany');
 
-  await expect(importRecords()).rejects.toThrow();
+  await expect(importRecords()).rejects.toThrow('database.setMany');
 });

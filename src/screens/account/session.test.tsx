@@ -21,10 +21,15 @@ async function revokeRole(services: FakeServices): Promise<void> {
   await act(async () => services.network.setConnected(true));
 }
 
-test('the start hides the app in the app switcher and registers the background task', async () => {
+test('the start hides the app in the app switcher', async () => {
   const { services } = await renderApp();
 
   expect(services.screenPrivacy.isEnabled).toBe(true);
+});
+
+test('the start registers the background task', async () => {
+  const { services } = await renderApp();
+
   expect(services.backgroundTask.isRegistered).toBe(true);
 });
 

@@ -11,7 +11,7 @@ import {
   PASSPHRASE,
 } from '../../../test/builders/exports';
 import { fillField, openProfile, pressButton } from '../../../test/support/accountSteps';
-import type { FakeServices } from '../../../test/support/createFakeServices';
+import { createFakeServices, type FakeServices } from '../../../test/support/createFakeServices';
 import { renderApp, type RenderAppOptions } from '../../../test/support/renderApp';
 
 async function pickFile(bytes: Uint8Array | null, options?: RenderAppOptions): Promise<FakeServices> {
@@ -48,6 +48,15 @@ test('stays on the first step when the picker is cancelled', async () => {
   await pickFile(null);
 
   expect(await screen.findByRole('button', { name: 'Choose the file', busy: false })).toBeEnabled();
+});
+
+test('says when the picked file cannot be read', async () => {
+  const services = createFakeServices();
+  services.failures.inject('documentPicker.pickFile');
+
+  await pickFile(null, { services });
+
+  expect(await screen.findByText('The file could not be read')).toBeOnTheScreen();
 });
 
 test('accepts the right passphrase after a wrong one, without picking the file again', async () => {

@@ -33,9 +33,11 @@ test('leaves the app from Home', async () => {
 test('closes a sheet and keeps its screen', async () => {
   await renderDraft(buildCertifiedDraft());
   await pressButton('Dossier options');
+  await screen.findByText('Delete draft');
 
   await pressBackButton();
 
+  expect(screen.queryByText('Delete draft')).toBeNull();
   expect(screen.getByRole('button', { name: 'Seal' })).toBeOnTheScreen();
 });
 
@@ -79,7 +81,7 @@ test('pops no screen under the lock', async () => {
 test('returns from the emailed code to sign-in', async () => {
   await renderApp({ isSignedIn: false });
   await fillField('Email address', FAKE_ACCOUNT.email);
-  await pressButton(/code/);
+  await pressButton('Email me a code');
   await screen.findByLabelText('8-digit code');
 
   await pressBackButton();

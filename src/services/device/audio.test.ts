@@ -77,10 +77,18 @@ test('reports a recorder error as an interruption', async () => {
   expect(recording.getStatus().isInterrupted).toBe(true);
 });
 
-test('returns the audio and deletes its clear file', async () => {
+test('returns the recorded audio', async () => {
   const recording = await audioService.startRecording();
 
-  expect([await recording.stop(), recordingFile.exists]).toEqual([AUDIO, false]);
+  expect(await recording.stop()).toEqual(AUDIO);
+});
+
+test('deletes the clear file of a recording', async () => {
+  const recording = await audioService.startRecording();
+
+  await recording.stop();
+
+  expect(recordingFile.exists).toBe(false);
 });
 
 test('deletes the clear file when stopping fails', async () => {
@@ -104,7 +112,8 @@ test('releases the microphone when the recording cannot start', async () => {
 test('plays the given audio', async () => {
   await audioService.playAudio(AUDIO, jest.fn());
 
-  expect([await getPlaybackFile().bytes(), mockPlayer.play.mock.calls.length]).toEqual([AUDIO, 1]);
+  expect(await getPlaybackFile().bytes()).toEqual(AUDIO);
+  expect(mockPlayer.play).toHaveBeenCalledTimes(1);
 });
 
 test('deletes the clear file when the playback is stopped', async () => {
@@ -121,5 +130,6 @@ test('deletes the clear file when the playback ends', async () => {
 
   mockPlayer.addListener.mock.lastCall[1]({ didJustFinish: true });
 
-  expect([getPlaybackFile().exists, onEnd.mock.calls.length]).toEqual([false, 1]);
+  expect(getPlaybackFile().exists).toBe(false);
+  expect(onEnd).toHaveBeenCalledTimes(1);
 });

@@ -8,7 +8,7 @@ jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 /** Like the native picker, answers with the user's own file or with a copy in the cache. */
-function offerFile(): File {
+function mockPickedFile(): File {
   const original = new File(Paths.document, 'export.zip');
   original.write(Uint8Array.of(10, 11, 12, 13));
   jest.mocked(getDocumentAsync).mockImplementation(async (options) => {
@@ -32,7 +32,7 @@ test('returns null when the user cancels', async () => {
 });
 
 test('reads ranges in any order', async () => {
-  offerFile();
+  mockPickedFile();
 
   const reader = (await documentPicker.pickFile())!;
 
@@ -42,7 +42,7 @@ test('reads ranges in any order', async () => {
 });
 
 test('deletes its copy on close, and never the original', async () => {
-  const original = offerFile();
+  const original = mockPickedFile();
 
   await (await documentPicker.pickFile())!.close();
 
@@ -51,7 +51,7 @@ test('deletes its copy on close, and never the original', async () => {
 });
 
 test('keeps the copy off the UI thread of Android', async () => {
-  offerFile();
+  mockPickedFile();
 
   await documentPicker.pickFile();
 

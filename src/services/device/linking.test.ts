@@ -12,7 +12,7 @@ test('dials without asking canOpenURL', async () => {
 test('rejects when no app can open the URL', async () => {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('No Activity found'));
 
-  await expect(linkingService.openUrl('tel:15')).rejects.toThrow();
+  await expect(linkingService.openUrl('tel:15')).rejects.toThrow('No Activity found');
 });
 
 test('opens the settings of the app', async () => {

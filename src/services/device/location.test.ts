@@ -18,13 +18,13 @@ function resolveAfter<Value>(delayMs: number, getValue: () => Value): Promise<Va
   return new Promise((resolve) => setTimeout(() => resolve(getValue()), delayMs));
 }
 
-function answerPermission({ granted = true, delayMs = 0 } = {}): void {
+function mockPermission({ granted = true, delayMs = 0 } = {}): void {
   jest
     .mocked(requestForegroundPermissionsAsync)
     .mockImplementation(() => resolveAfter(delayMs, () => ({ granted }) as LocationPermissionResponse));
 }
 
-function answerFix({ delayMs = 0, ageMs = 0, accuracy = 12 } = {}): void {
+function mockFix({ delayMs = 0, ageMs = 0, accuracy = 12 } = {}): void {
   const coords = { latitude: 45.03, longitude: 3.09, accuracy };
   jest
     .mocked(getCurrentPositionAsync)
@@ -39,10 +39,10 @@ async function getPosition(): ReturnType<typeof locationService.getPosition> {
   return position;
 }
 
-beforeEach(() => answerPermission());
+beforeEach(() => mockPermission());
 
 test('records a fix that arrives within 15 s, with its accuracy', async () => {
-  answerFix({ delayMs: 14_999 });
+  mockFix({ delayMs: 14_999 });
 
   expect(await getPosition()).toEqual({
     status: 'recorded',
@@ -52,33 +52,33 @@ test('records a fix that arrives within 15 s, with its accuracy', async () => {
   });
 });
 
-test('gives up after 15 s', async () => {
-  answerFix({ delayMs: 15_001 });
+test('times out after 15 s', async () => {
+  mockFix({ delayMs: 15_001 });
 
   expect(await getPosition()).toEqual({ status: 'unavailable' });
 });
 
 test('does not count the time spent on the permission prompt', async () => {
-  answerPermission({ delayMs: 60_000 });
-  answerFix({ delayMs: 1_000 });
+  mockPermission({ delayMs: 60_000 });
+  mockFix({ delayMs: 1_000 });
 
   expect(await getPosition()).toMatchObject({ status: 'recorded' });
 });
 
 test('reports a denied permission', async () => {
-  answerPermission({ granted: false });
+  mockPermission({ granted: false });
 
   expect(await getPosition()).toEqual({ status: 'denied' });
 });
 
 test('rejects a cached fix of an earlier visit', async () => {
-  answerFix({ ageMs: 5 * 60_000 });
+  mockFix({ ageMs: 5 * 60_000 });
 
   expect(await getPosition()).toEqual({ status: 'unavailable' });
 });
 
 test('rejects coordinates that iOS marks as invalid', async () => {
-  answerFix({ accuracy: -1 });
+  mockFix({ accuracy: -1 });
 
   expect(await getPosition()).toEqual({ status: 'unavailable' });
 });

@@ -1,4 +1,5 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { networkService } from './network';
 
@@ -10,10 +11,6 @@ function emitState(isConnected: boolean): void {
   jest.mocked(addNetworkStateListener).mock.lastCall![0]({ isConnected });
 }
 
-function waitForInitialState(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
-}
-
 beforeEach(() => {
   jest.mocked(addNetworkStateListener).mockReturnValue({ remove: removeSubscription });
   jest.mocked(getNetworkStateAsync).mockResolvedValue({ isConnected: false });
@@ -23,7 +20,7 @@ test('reports a start without a network, which raises no event', async () => {
   const listener = jest.fn();
 
   networkService.subscribe(listener);
-  await waitForInitialState();
+  await flushPromises();
 
   expect(listener.mock.calls).toEqual([[false]]);
 });
@@ -33,7 +30,7 @@ test('drops an initial state that arrives after an event', async () => {
 
   networkService.subscribe(listener);
   emitState(true);
-  await waitForInitialState();
+  await flushPromises();
 
   expect(listener.mock.calls).toEqual([[true]]);
 });
@@ -43,7 +40,7 @@ test('counts an unreadable state as connected', async () => {
   const listener = jest.fn();
 
   networkService.subscribe(listener);
-  await waitForInitialState();
+  await flushPromises();
 
   expect(listener.mock.calls).toEqual([[true]]);
 });
@@ -52,7 +49,7 @@ test('reports nothing after unsubscribing', async () => {
   const listener = jest.fn();
 
   networkService.subscribe(listener)();
-  await waitForInitialState();
+  await flushPromises();
 
   expect(listener).not.toHaveBeenCalled();
   expect(removeSubscription).toHaveBeenCalled();

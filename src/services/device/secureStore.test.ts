@@ -19,5 +19,5 @@ test('stores a key for this device only, readable after the first unlock', async
 test('rejects the read of a locked keychain instead of returning null', async () => {
   jest.mocked(getItemAsync).mockRejectedValue(new Error('User interaction is not allowed'));
 
-  await expect(secureStore.getItem('key')).rejects.toThrow();
+  await expect(secureStore.getItem('key')).rejects.toThrow('User interaction is not allowed');
 });

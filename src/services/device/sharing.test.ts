@@ -23,7 +23,8 @@ async function sharePdf(): Promise<File> {
 test('shares the content under its own file name', async () => {
   const sharedFile = await sharePdf();
 
-  expect([sharedFile.name, await sharedFile.bytes()]).toEqual(['attestation.pdf', BYTES]);
+  expect(sharedFile.name).toBe('attestation.pdf');
+  expect(await sharedFile.bytes()).toEqual(BYTES);
 });
 
 test('keeps the shared file past its deletion by the caller on Android only', async () => {

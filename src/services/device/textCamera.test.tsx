@@ -90,11 +90,11 @@ test('requests the pixel format that the recogniser reads on this platform', () 
 
 test('sets the torch only once the session runs', () => {
   renderCamera({ isTorchOn: true });
-  const initialTorchMode = getCameraProps().torchMode;
+  expect(getCameraProps().torchMode).toBeUndefined();
 
   act(() => getCameraProps().onStarted());
 
-  expect([initialTorchMode, getCameraProps().torchMode]).toEqual([undefined, 'on']);
+  expect(getCameraProps().torchMode).toBe('on');
 });
 
 test('never sets the torch of a camera that has none', () => {

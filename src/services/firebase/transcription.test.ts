@@ -11,13 +11,16 @@ function mockReply(status: number, body: object): void {
   fetchSpy.mockResolvedValueOnce(new Response(JSON.stringify(body), { status }));
 }
 
-test('sends the audio in base64 and returns the text', async () => {
-  mockReply(200, { result: { text: 'Bonjour.' } });
-
-  const result = await transcription.transcribeAudio(AUDIO);
+test('sends the audio in base64', async () => {
+  await transcription.transcribeAudio(AUDIO);
 
   expect(fetchSpy.mock.lastCall?.[1]?.body).toBe('{"data":{"audioBase64":"AQID"}}');
-  expect(result).toEqual({ status: 'transcribed', text: 'Bonjour.' });
+});
+
+test('returns the text of the reply', async () => {
+  mockReply(200, { result: { text: 'Bonjour.' } });
+
+  expect(await transcription.transcribeAudio(AUDIO)).toEqual({ status: 'transcribed', text: 'Bonjour.' });
 });
 
 test('reports a network error as unavailable', async () => {

@@ -36,7 +36,8 @@ test('reads the audio of a draft back after a restart', async () => {
 test('writes no clear bytes', async () => {
   const { device } = await startWithDictation();
 
-  expect(Buffer.concat([...device.files.contents.values()]).includes('clear audio')).toBe(false);
+  const storedTexts = [...device.files.contents.values()].map((bytes) => Buffer.from(bytes).toString());
+  expect(storedTexts).toEqual([expect.not.stringContaining('clear audio')]);
 });
 
 test('deletes the audio of a deleted draft', async () => {

@@ -31,7 +31,7 @@ describe('a failed write', () => {
 
     editContext(store, DOSSIER_ID, 'edited');
 
-    await expect(store.actions.flushWrites()).rejects.toThrow();
+    await expect(store.actions.flushWrites()).rejects.toThrow('database.setMany');
     expect(store.getState().hasSaveFailed).toBe(true);
     expect(getContext(store, DOSSIER_ID)).toBe('edited');
   });
@@ -51,7 +51,7 @@ describe('a failed write', () => {
   test('refuses the seal, keeps the draft and publishes nothing', async () => {
     const { device, store, dossier } = await startWithFullDisk();
 
-    await expect(store.actions.sealDraft(buildFrozenDossier(dossier))).rejects.toThrow();
+    await expect(store.actions.sealDraft(buildFrozenDossier(dossier))).rejects.toThrow('database.setMany');
 
     await store.actions.syncNow();
     expect(store.getState().drafts).toHaveProperty(DOSSIER_ID);
@@ -174,12 +174,8 @@ describe('an unreadable record', () => {
     async (key) => {
       const { store } = await restartWithDamage(key, { isOnline: false });
 
-      expect(
-        store
-          .getState()
-          .syncItems.map(({ kind }) => kind)
-          .sort(),
-      ).toEqual(['draft', 'profile', 'seal']);
+      const kinds = store.getState().syncItems.map(({ kind }) => kind);
+      expect(kinds.sort()).toEqual(['draft', 'profile', 'seal']);
     },
   );
 });

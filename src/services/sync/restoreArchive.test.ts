@@ -116,7 +116,7 @@ test('stops reporting as refused a seal that it finds on the server', async () =
   expect(store.getState().syncItems).toEqual([]);
 });
 
-test('picks up the audit events of another phone, page by page', async () => {
+test('restores the audit events of another phone, page by page', async () => {
   const backend = createBackendWithFiveSeals();
   const [first, second] = [
     await startAccount(createTestDevice(backend)),

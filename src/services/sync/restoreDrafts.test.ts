@@ -71,7 +71,7 @@ test('never shows again a draft that it deleted, even when its phone edits it', 
   expect(other.getState().drafts).toEqual({});
 });
 
-test('gives up the deletion of a draft that its phone sealed first', async () => {
+test('cancels the deletion of a draft that its phone sealed first', async () => {
   const { author, other, dossier } = await startTwoPhones();
   await author.actions.sealDraft(buildFrozenDossier(dossier));
   other.actions.deleteDraft(DOSSIER_ID);

@@ -25,7 +25,7 @@ test('keeps the later of two edits even when the earlier one is uploaded last', 
   expect([first, second].map(({ getState }) => getState().nurse?.surname)).toEqual(['Later', 'Later']);
 });
 
-test('spreads an edit made on a phone whose clock is behind', async () => {
+test('propagates an edit made on a phone whose clock is behind', async () => {
   const { first, second } = await startTwoPhones();
   first.actions.saveNurse(buildNurse({ surname: 'Edited', updatedAt: '2020-01-01T00:00:00+01:00' }));
 

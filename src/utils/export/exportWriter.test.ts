@@ -28,7 +28,10 @@ test('writes the entries of format 1, without compression', async () => {
   const entries: [string, number][] = [];
 
   unzipSync(await buildExport(), {
-    filter: ({ name, compression }) => entries.push([name, compression]) < 0,
+    filter({ name, compression }) {
+      entries.push([name, compression]);
+      return false;
+    },
   });
 
   expect(entries).toEqual([

@@ -56,13 +56,20 @@ test('fits a dossier filled to every limit within the size limit', () => {
     detail: 'no_suspicious_circumstances',
   };
   const dossier = buildCertifiedDraft({
-    ...{ address: text, correctionReason: text, refusalReason: text, deathCity: city },
+    address: text,
+    correctionReason: text,
+    refusalReason: text,
+    deathCity: city,
     contextText: '€'.repeat(limits.MAX_CONTEXT_LENGTH),
     callLogs: Array(limits.MAX_CALL_COUNT).fill(buildCallLog({ note: text })),
     events: Array(limits.MAX_EVENT_COUNT).fill(event),
     deceased: buildDeceased({
-      ...{ surname: text, usageName: text, firstNames: text, homeAddress: text },
-      ...{ birthCity: city, homeCity: city },
+      surname: text,
+      usageName: text,
+      firstNames: text,
+      homeAddress: text,
+      birthCity: city,
+      homeCity: city,
     }),
   });
   const signatureStrokes = Array(limits.MAX_SIGNATURE_POINT_COUNT).fill('900,400');

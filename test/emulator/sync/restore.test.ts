@@ -56,7 +56,7 @@ test('restores an archive of more than one page, each seal once', async () => {
   expect(getState().restoreProgress.fetchedSealCount).toBe(27);
 });
 
-test('later picks up what another phone sealed', async () => {
+test('restores at a later sync what another phone sealed', async () => {
   const { account, oldPhone } = await createAccountWithSeal();
   const newPhone = await startNewPhone(account);
   const dossierId = randomUUID();

@@ -1,7 +1,7 @@
 export type DeviceOperation =
-  | `database.${'getMany' | 'setMany' | 'removeMany' | 'getAllKeys'}`
-  | `secureStore.${'getItem' | 'setItem'}`
-  | `files.${'readFile' | 'writeFile' | 'deleteFile' | 'listFiles' | 'write' | 'purgeCache'}`
+  | `database.${'getMany' | 'setMany' | 'getAllKeys'}`
+  | 'secureStore.getItem'
+  | `files.${'writeFile' | 'deleteFile' | 'write'}`
   | 'documentPicker.pickFile'
   | 'printer.printToPdf'
   | `sharing.${'shareFile' | 'shareText'}`

@@ -35,7 +35,6 @@ export function createFakeFiles(failures: FailureInjector): FakeFiles {
   return {
     contents,
     async readFile(location) {
-      failures.throwIfInjected('files.readFile');
       return contents.get(getFileKey(location))?.slice() ?? null;
     },
     async writeFile(location, bytes) {
@@ -47,7 +46,6 @@ export function createFakeFiles(failures: FailureInjector): FakeFiles {
       contents.delete(getFileKey(location));
     },
     async listFiles(directory) {
-      failures.throwIfInjected('files.listFiles');
       const prefix = `${getFileKey(directory)}/`;
       return listKeys(prefix)
         .map((key) => key.slice(prefix.length))
@@ -65,7 +63,6 @@ export function createFakeFiles(failures: FailureInjector): FakeFiles {
       };
     },
     async purgeCache() {
-      failures.throwIfInjected('files.purgeCache');
       listKeys('cache/').forEach((key) => contents.delete(key));
     },
   };

@@ -30,7 +30,6 @@ export function createFakeDatabases(failures: FailureInjector): FakeDatabases {
           Object.entries(entries).forEach(([key, value]) => values.set(key, value));
         },
         async removeMany(keys) {
-          failures.throwIfInjected('database.removeMany');
           keys.forEach((key) => values.delete(key));
         },
         async getAllKeys() {
@@ -52,7 +51,6 @@ export function createFakeSecureStore(failures: FailureInjector): FakeSecureStor
       return items.get(key) ?? null;
     },
     async setItem(key, value) {
-      failures.throwIfInjected('secureStore.setItem');
       assertValidKey(key);
       items.set(key, value);
     },

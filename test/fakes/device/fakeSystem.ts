@@ -23,7 +23,6 @@ export interface FakeAppState extends AppStateService {
 export interface FakeLocation extends LocationService {
   /** A pending promise simulates a slow fix. */
   result: PositionResult | Promise<PositionResult>;
-  requestCount: number;
 }
 
 export interface FakeLocalAuthentication extends LocalAuthentication {
@@ -38,6 +37,10 @@ export interface FakeScreenPrivacy extends ScreenPrivacy {
 
 export interface FakeBackgroundTask extends BackgroundTaskService {
   isRegistered: boolean;
+}
+
+export interface FakeKeepAwake extends KeepAwakeService {
+  isScreenKeptOn: boolean;
 }
 
 export function createFakeNetwork(): FakeNetwork {
@@ -61,11 +64,7 @@ export function createFakeAppState(): FakeAppState {
 export function createFakeLocation(): FakeLocation {
   const location: FakeLocation = {
     result: { status: 'recorded', latitude: 47.32204, longitude: 5.04148, accuracyM: 12 },
-    requestCount: 0,
-    async getPosition() {
-      location.requestCount += 1;
-      return location.result;
-    },
+    getPosition: async () => location.result,
   };
   return location;
 }
@@ -102,10 +101,6 @@ export function createFakeBackgroundTask(): FakeBackgroundTask {
     },
   };
   return backgroundTask;
-}
-
-export interface FakeKeepAwake extends KeepAwakeService {
-  isScreenKeptOn: boolean;
 }
 
 export function createFakeKeepAwake(): FakeKeepAwake {
