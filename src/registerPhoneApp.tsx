@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { App } from './App';
-import { runBackgroundSync } from './context/account/runBackgroundSync';
+import { runBackgroundSync } from './context/account/openAccount';
 import { defineSyncTask } from './services/device/backgroundTask';
 import { createLocalSessionStore } from './services/session/localSession';
 import type { Services } from './services/types';

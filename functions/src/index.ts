@@ -2,7 +2,7 @@ import { initializeApp } from 'firebase-admin/app';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { setGlobalOptions } from 'firebase-functions/options';
 
-import { SERVER_REGION } from '../../src/utils/serverRegion';
+import { SERVER_REGION } from '../../src/utils/server/contracts';
 import { createSpeechProvider } from './dictation/speechProvider';
 import { handleTranscribeAudio } from './dictation/transcribeAudio';
 import * as parameters from './parameters';

@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 
-import { generateHmacKey, generateUuid } from '../services/identifiers';
-import { createDeviceSecret } from '../utils/dossier/createDraft';
+import { createDraftRecord, generateUuid } from '../services/identifiers';
 import type { DraftDossier, DraftRecord } from '../utils/dossier/schema';
 import { useServices } from './ServicesContext';
 
 interface Identifiers {
   generateId(): string;
-  /** Wraps a new draft with its own HMAC key, no identifiers and no dictations. */
+
   createDraftRecord(dossier: DraftDossier): DraftRecord;
 }
 
@@ -16,11 +15,7 @@ export function useIdentifiers(): Identifiers {
   return useMemo(
     () => ({
       generateId: () => generateUuid(random),
-      createDraftRecord: (dossier) => ({
-        dossier,
-        deviceSecret: createDeviceSecret(generateHmacKey(random)),
-        dictations: [],
-      }),
+      createDraftRecord: (dossier) => createDraftRecord(dossier, random),
     }),
     [random],
   );

@@ -5,7 +5,7 @@ import { buildSync } from 'esbuild';
 import { functions, hosting } from '../../firebase.json';
 import { BUNDLE_OPTIONS } from '../../functions/bundleOptions';
 import { dependencies, scripts } from '../../functions/package.json';
-import { SERVER_REGION } from '../../src/utils/serverRegion';
+import { SERVER_REGION } from '../../src/utils/server/contracts';
 
 const { metafile } = buildSync({ ...BUNDLE_OPTIONS, write: false, metafile: true });
 

@@ -34,9 +34,9 @@ export function createArchiveActions({ repository, sync, clock, random }: Action
   }
 
   async function readSealedDossier(reader: RecordReader, dossierId: string): Promise<SealedDossier> {
-    const stored = (await reader.readRecords(DOSSIER, [dossierId])).get(dossierId);
+    const stored = await reader.readRecord(DOSSIER, dossierId);
     if (stored?.status !== 'sealed') throw new Error(`No readable seal for dossier ${dossierId}`);
-    const storedEvents = (await reader.readRecords(AUDIT_EVENTS, [dossierId])).get(dossierId) ?? [];
+    const storedEvents = (await reader.readRecord(AUDIT_EVENTS, dossierId)) ?? [];
     const queuedEvents = listQueuedEvents(repository.getState().syncItems).filter(
       (event) => event.dossierId === dossierId,
     );

@@ -27,7 +27,7 @@ export function createImportActions({ repository, sync, random }: ActionContext)
   ): Promise<boolean> {
     let isImported = false;
     await repository.commit(async (reader) => {
-      const change = buildChange((await reader.readRecords(DOSSIER, [dossierId])).get(dossierId));
+      const change = buildChange(await reader.readRecord(DOSSIER, dossierId));
       isImported = change !== null;
       return change ? [change] : [];
     });

@@ -9,8 +9,7 @@ import {
   sealOwnDraft,
   startAccount,
 } from '../../../test/support/testDevice';
-import { openAccount } from './openAccount';
-import { runBackgroundSync } from './runBackgroundSync';
+import { openAccount, runBackgroundSync } from './openAccount';
 
 afterEach(closeAccounts);
 

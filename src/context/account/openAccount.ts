@@ -47,19 +47,18 @@ export function openAccount(services: AccountServices, authUid: string): Promise
   });
 }
 
-/** Runs `operation` on the open store of the account or, when there is none, on a temporary one. */
-export async function borrowAccount(
-  services: AccountServices,
-  authUid: string,
-  operation: (store: AccountStore) => Promise<void>,
-): Promise<void> {
+/**
+ * The body of the system's background task. It syncs the open store of the account or, when there is
+ * none, a temporary one. `services` must be the object that the app uses.
+ */
+export async function runBackgroundSync(services: AccountServices, authUid: string): Promise<void> {
   const { mutex, storesByUid } = getRegistry(services);
   const { store, isTemporary } = await mutex.runExclusive(async () => {
     const openStore = storesByUid.get(authUid);
     return { store: openStore ?? (await registerStore(services, authUid)), isTemporary: !openStore };
   });
   try {
-    await operation(store);
+    await store.actions.syncNow();
   } finally {
     if (isTemporary) await store.close();
   }

@@ -7,7 +7,7 @@ import { createSeal, type Seal } from '../../utils/seal/seal';
 import type { ActionContext } from './actionContext';
 
 async function readExistingSeal(reader: RecordReader, dossierId: string): Promise<Seal> {
-  const stored = (await reader.readRecords(DOSSIER, [dossierId])).get(dossierId);
+  const stored = await reader.readRecord(DOSSIER, dossierId);
   if (stored?.status !== 'sealed') {
     throw new Error(`Cannot seal dossier ${dossierId}: expected a draft of this device`);
   }

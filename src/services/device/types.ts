@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 
+import type { DeriveKey } from '../../utils/export/passphrase';
+
 export type Unsubscribe = () => void;
 export type PermissionStatus = 'granted' | 'denied';
 
@@ -145,11 +147,7 @@ export interface BackgroundTaskService {
 
 export interface KeyDerivation {
   /** Returns 32 bytes. */
-  deriveScryptKey(
-    passphrase: Uint8Array,
-    salt: Uint8Array,
-    parameters: { N: number; r: number; p: number },
-  ): Promise<Uint8Array>;
+  deriveScryptKey: DeriveKey;
 }
 
 export interface LocaleService {

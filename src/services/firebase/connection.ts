@@ -3,7 +3,7 @@ import { type Auth, initializeAuth, type Persistence } from 'firebase/auth';
 import { type Firestore, getFirestore, setLogLevel } from 'firebase/firestore/lite';
 import { type Functions, getFunctions } from 'firebase/functions';
 
-import { SERVER_REGION } from '../../utils/serverRegion';
+import { SERVER_REGION } from '../../utils/server/contracts';
 
 export interface FirebaseConnection {
   auth: Auth;

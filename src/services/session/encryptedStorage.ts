@@ -1,6 +1,6 @@
 import type { DeviceServices } from '../device/types';
 import { createCipher } from '../storage/cipher';
-import { loadKey, loadOrCreateKey } from '../storage/encryptionKey';
+import { createKey, loadKey } from '../storage/encryptionKey';
 
 export type EncryptedStorageServices = Pick<DeviceServices, 'databases' | 'secureStore' | 'random'>;
 
@@ -29,7 +29,8 @@ export function createEncryptedStorage(
       return encryptionKey && createCipher(encryptionKey, services.random).decryptText(ciphertext);
     },
     async setItem(key, value) {
-      const cipher = createCipher(await loadOrCreateKey(services, keyName), services.random);
+      const encryptionKey = (await loadKey(services, keyName)) ?? (await createKey(services, keyName));
+      const cipher = createCipher(encryptionKey, services.random);
       await database.setMany({ [key]: cipher.encryptText(value) });
     },
     removeItem: (key) => database.removeMany([key]),

@@ -1,6 +1,5 @@
 import type { AccountState } from '../../context/account/accountState';
 import { buildArchiveEntry } from '../../utils/archive/archiveEntry';
-import { createDeviceSecret } from '../../utils/dossier/createDraft';
 import type { DeviceSecret, DraftDossier, DraftRecord } from '../../utils/dossier/schema';
 import type { Nurse } from '../../utils/nurse/schema';
 import type { Seal } from '../../utils/seal/seal';
@@ -9,7 +8,7 @@ import type { RestoreProgress } from '../../utils/sync/restoreProgress';
 import { PENDING, type SyncItem } from '../../utils/sync/syncItem';
 import { enqueueItem, removeItem } from '../../utils/sync/syncQueue';
 import type { RandomSource } from '../device/types';
-import { generateHmacKey } from '../identifiers';
+import { createDraftRecord } from '../identifiers';
 import { ARCHIVE_ENTRY, buildWrite, DOSSIER, PROFILE, PROFILE_COPY } from './records';
 import type { Change } from './repository';
 
@@ -59,11 +58,7 @@ export function buildDraftChange(record: DraftRecord): Change {
 
 /** A draft from the server or from an export comes without identifiers or audio. */
 export function buildIncomingDraftChange(dossier: DraftDossier, random: RandomSource): Change {
-  return buildDraftChange({
-    dossier,
-    deviceSecret: createDeviceSecret(generateHmacKey(random)),
-    dictations: [],
-  });
+  return buildDraftChange(createDraftRecord(dossier, random));
 }
 
 /** `deviceId` is the device on which the nurse deleted the draft. */

@@ -26,7 +26,3 @@ export async function createKey({ secureStore, random }: KeyServices, keyName: s
   await secureStore.setItem(keyName, encodeBase64(key));
   return key;
 }
-
-export async function loadOrCreateKey(services: KeyServices, keyName: string): Promise<Uint8Array> {
-  return (await loadKey(services, keyName)) ?? createKey(services, keyName);
-}

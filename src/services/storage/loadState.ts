@@ -34,7 +34,7 @@ function rebuildSyncItems(repository: Repository, dossiers: Map<string, StoredDo
 /** Loads the queue and returns the draft ids, or null when the manifest or one of its buckets is lost. */
 async function loadManifest(repository: Repository, reader: RecordReader): Promise<string[] | null> {
   const { authUid } = repository.getState();
-  const manifest = (await reader.readRecords(MANIFEST, [authUid])).get(authUid);
+  const manifest = await reader.readRecord(MANIFEST, authUid);
   if (manifest === undefined) return null;
   const { draftIds, queueBucketIds, ...storedFields } = manifest;
   repository.setState(storedFields);
@@ -45,9 +45,9 @@ async function loadManifest(repository: Repository, reader: RecordReader): Promi
 
 async function loadProfile(repository: Repository, reader: RecordReader): Promise<void> {
   const { authUid } = repository.getState();
-  const nurse = (await reader.readRecords(PROFILE, [authUid])).get(authUid);
+  const nurse = await reader.readRecord(PROFILE, authUid);
   if (nurse) return repository.setState({ nurse });
-  const copy = (await reader.readRecords(PROFILE_COPY, [authUid])).get(authUid);
+  const copy = await reader.readRecord(PROFILE_COPY, authUid);
   if (copy) repository.stage(buildProfileChange(copy));
 }
 

@@ -5,6 +5,8 @@ import { decodeRecord, encodeRecord } from './recordCodec';
 import { getRecordKey, type RecordType, type RecordWrite } from './records';
 
 export interface RecordReader {
+  /** Undefined when `id` has no record. Rejects when the database read fails. */
+  readRecord<Value>(type: RecordType<Value>, id: string): Promise<Value | undefined>;
   /** Omits the ids that have no record. Rejects when the database read fails. */
   readRecords<Value>(type: RecordType<Value>, ids: string[]): Promise<Map<string, Value>>;
   /** Scans every key of the database, so start-up must not call it. */
@@ -61,22 +63,24 @@ export function createRecordStore(
     return null;
   }
 
+  async function readRecords<Value>(type: RecordType<Value>, ids: string[]): Promise<Map<string, Value>> {
+    const values = new Map<string, Value>();
+    if (ids.length === 0) return values;
+    const storedTexts = await database.getMany(ids.map((id) => getRecordKey(type, id)));
+    for (const id of ids) {
+      const key = getRecordKey(type, id);
+      const value = resolveValue(type, key, storedTexts[key] ?? null);
+      if (value !== null) values.set(id, value);
+    }
+    return values;
+  }
+
   return {
     stage,
     getRevision,
     isStaged: (key) => stagedWrites.has(key),
-
-    async readRecords<Value>(type: RecordType<Value>, ids: string[]) {
-      const values = new Map<string, Value>();
-      if (ids.length === 0) return values;
-      const storedTexts = await database.getMany(ids.map((id) => getRecordKey(type, id)));
-      for (const id of ids) {
-        const key = getRecordKey(type, id);
-        const value = resolveValue(type, key, storedTexts[key] ?? null);
-        if (value !== null) values.set(id, value);
-      }
-      return values;
-    },
+    readRecords,
+    readRecord: async (type, id) => (await readRecords(type, [id])).get(id),
 
     async listIds(type) {
       const keyPrefix = getRecordKey(type, '');

@@ -22,7 +22,7 @@ async function sendDossier(
   sender: RequestSender,
   { kind, id }: SyncItem,
 ): Promise<void> {
-  const dossier = (await repository.read((reader) => reader.readRecords(DOSSIER, [id]))).get(id);
+  const dossier = await repository.read((reader) => reader.readRecord(DOSSIER, id));
   if (kind === 'draft' && dossier?.status === 'draft') {
     await sender.send((backend, authUid) => backend.saveDraft(authUid, dossier.record.dossier));
   } else if (kind === 'seal' && dossier?.status === 'sealed') {

@@ -1,7 +1,9 @@
 import type { LocaleKey } from '../../locales/createI18n';
+import { EMPTY_CITY } from '../dossier/createDraft';
 import { parseRpps } from '../parse/rpps';
 import type { ParseResult } from '../parse/parseResult';
 import type { City } from '../seal/v1/fields';
+import { hasText } from '../seal/v1/requirements';
 import type { Nurse } from './schema';
 
 export type NurseIdentity = Pick<Nurse, 'firstName' | 'surname' | 'city' | 'rpps'>;
@@ -21,7 +23,7 @@ export function createProfileForm(nurse: NurseIdentity | null): ProfileForm {
   return {
     firstName: nurse?.firstName ?? '',
     surname: nurse?.surname ?? '',
-    city: nurse?.city ?? { name: '', postcode: '', isListed: false },
+    city: nurse?.city ?? EMPTY_CITY,
     rppsText: nurse?.rpps ?? '',
   };
 }
@@ -37,15 +39,15 @@ export function hasProfileChanged(form: ProfileForm, nurse: NurseIdentity): bool
 }
 
 function parseOptionalRpps(text: string): ParseResult<string | null> {
-  return text.trim() === '' ? { ok: true, value: null } : parseRpps(text);
+  return hasText(text) ? parseRpps(text) : { ok: true, value: null };
 }
 
 export function validateProfileForm({ firstName, surname, city, rppsText }: ProfileForm): ProfileValidation {
   const rpps = parseOptionalRpps(rppsText);
   const errors: ProfileErrors = {};
-  if (firstName.trim() === '') errors.firstName = 'account.profile.firstNameRequired';
-  if (surname.trim() === '') errors.surname = 'account.profile.surnameRequired';
-  if (city.name.trim() === '') errors.city = 'account.profile.cityRequired';
+  if (!hasText(firstName)) errors.firstName = 'account.profile.firstNameRequired';
+  if (!hasText(surname)) errors.surname = 'account.profile.surnameRequired';
+  if (!hasText(city.name)) errors.city = 'account.profile.cityRequired';
   if (!rpps.ok) return { ok: false, errors: { ...errors, rppsText: rpps.errorKey } };
   if (Object.keys(errors).length > 0) return { ok: false, errors };
   return { ok: true, identity: { firstName, surname, city, rpps: rpps.value } };

@@ -2,6 +2,9 @@ import { z } from 'zod';
 
 /** What the app and the callable functions exchange. */
 
+/** Paris. */
+export const SERVER_REGION = 'europe-west9';
+
 export const SIGN_IN_CODE_LENGTH = 8;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
 

@@ -1,7 +1,6 @@
 import { EMULATOR_HOST, FIREBASE_OPTIONS, PORTS, PROJECT_ID } from '../../../dev/emulators/config';
 import type { Credentials, EmulatorAccount } from '../../../dev/emulators/createEmulatorAccount';
-import { getRefusalReason, type RefusalReason } from '../../../src/utils/server/contracts';
-import { SERVER_REGION } from '../../../src/utils/serverRegion';
+import { getRefusalReason, SERVER_REGION, type RefusalReason } from '../../../src/utils/server/contracts';
 import { createAccount } from '../accounts';
 import { fetchJson } from './fetchJson';
 
@@ -30,18 +29,21 @@ function postJson(url: string, body: object, headers: Record<string, string> = {
   });
 }
 
+export function getFunctionUrl(functionName: string): string {
+  return `http://${EMULATOR_HOST}:${PORTS.functions}/${PROJECT_ID}/${SERVER_REGION}/${functionName}`;
+}
+
 /** Calls a function over the callable protocol and returns its reply, refusal or not. */
 export async function callFunction<Result = unknown>(
   functionName: string,
   data: unknown,
   { idToken, ipAddress }: Caller = {},
 ): Promise<FunctionReply<Result>> {
-  const url = `http://${EMULATOR_HOST}:${PORTS.functions}/${PROJECT_ID}/${SERVER_REGION}/${functionName}`;
   const headers = {
     ...(idToken && { authorization: `Bearer ${idToken}` }),
     ...(ipAddress && { 'x-forwarded-for': ipAddress }),
   };
-  const reply = await postJson(url, { data }, headers);
+  const reply = await postJson(getFunctionUrl(functionName), { data }, headers);
   return { ...reply, refusalReason: getRefusalReason(reply.error) };
 }
 
