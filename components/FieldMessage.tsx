@@ -14,9 +14,9 @@ export interface FieldMessages {
 
 /** Shows the most severe of a field's messages. Errors and warnings are announced. */
 export function FieldMessage({ error, warning, hint }: FieldMessages): ReactNode {
-  const problem = error ?? warning;
-  useAnnouncement(problem);
-  if (problem === undefined) {
+  const alertText = error ?? warning;
+  useAnnouncement(alertText);
+  if (alertText === undefined) {
     return hint === undefined ? null : (
       <AppText variant="secondary" color="muted">
         {hint}
@@ -25,16 +25,16 @@ export function FieldMessage({ error, warning, hint }: FieldMessages): ReactNode
   }
   const color = error === undefined ? 'warning' : 'danger';
   return (
-    <View style={styles.problem} role="alert" accessible>
+    <View style={styles.alert} role="alert" accessible>
       <Icon name="alert-circle-outline" color={color} size={20} />
       <AppText variant="secondary" color={color} style={styles.text}>
-        {problem}
+        {alertText}
       </AppText>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  problem: { flexDirection: 'row', gap: SPACING.xs },
+  alert: { flexDirection: 'row', gap: SPACING.xs },
   text: { flex: 1 },
 });

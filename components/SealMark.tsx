@@ -2,22 +2,16 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
-import { type ColorRole, SEAL_MARK } from './theme/tokens';
+import { SEAL_MARK } from './theme/tokens';
 import { useColors } from './theme/useColors';
 
-export function SealMark({
-  size = SEAL_MARK.size,
-  color = 'seal',
-}: {
-  size?: number;
-  color?: ColorRole;
-}): ReactNode {
+export function SealMark({ size = SEAL_MARK.size }: { size?: number }): ReactNode {
   const colors = useColors();
   const center = SEAL_MARK.size / 2;
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox={`0 0 ${SEAL_MARK.size} ${SEAL_MARK.size}`}>
-        <G fill="none" stroke={colors[color]}>
+        <G fill="none" stroke={colors.seal}>
           <Circle
             cx={center}
             cy={center}

@@ -20,8 +20,8 @@ const PLACEHOLDER_MARKER = 'placeholder';
 export function readBuildSettings(environment: Record<string, string | undefined>): BuildSettings {
   const result = buildSettingsSchema.safeParse(environment);
   if (!result.success) {
-    const problems = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
-    throw new Error(`Invalid build settings: ${problems.join('; ')}. See .env.example.`);
+    const issueMessages = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`);
+    throw new Error(`Invalid build settings: ${issueMessages.join('; ')}. See .env.example.`);
   }
   const placeholderNames = Object.entries(result.data)
     .filter(([, value]) => value.includes(PLACEHOLDER_MARKER))

@@ -17,7 +17,7 @@ const requestSchema: z.ZodType<RequestSignInCodeRequest> = z.object({
   language: z.enum(['fr', 'en']).default('fr'),
 });
 
-/** The answer is the same whether or not `email` has an account, during an SMTP outage too. */
+/** The response is the same whether or not `email` has an account, during an SMTP outage too. */
 export async function handleRequestSignInCode(
   request: CallableRequest<unknown>,
   mailer: CodeMailer,

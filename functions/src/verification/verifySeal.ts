@@ -1,13 +1,13 @@
 import type { Request } from 'firebase-functions/https';
 
 import { readVerification } from '../seal/readVerification';
-import { buildSealAnswer } from './answer';
-import { parseVerifyToken, resolveAnswer } from './resolveAnswer';
-import { type HttpResponse, sendJson, sendPage } from './sendAnswer';
+import { buildSealResult } from './lookupResult';
+import { parseVerifyToken, runLookup } from './runLookup';
+import { sendJson, sendPage, type HttpResponse } from './sendResponse';
 
 export async function handleVerifySeal(request: Request, response: HttpResponse): Promise<void> {
   const verifyToken = parseVerifyToken(request.path);
-  const answer = await resolveAnswer(verifyToken, (token) => readVerification(token).then(buildSealAnswer));
-  if (request.accepts('html', 'json') === 'json') sendJson(response, answer);
-  else sendPage(request, response, verifyToken, answer);
+  const result = await runLookup(verifyToken, (token) => readVerification(token).then(buildSealResult));
+  if (request.accepts('html', 'json') === 'json') sendJson(response, result);
+  else sendPage(request, response, verifyToken, result);
 }

@@ -9,7 +9,7 @@ import { hasValidRppsCheckDigit, parseRpps } from '../../utils/parse/rpps';
 export function RppsInput(fieldProps: Omit<TextFieldProps, 'label'>): ReactNode {
   const { t } = useTranslation();
   const rpps = parseRpps(fieldProps.value);
-  const isSuspect = rpps.ok && !hasValidRppsCheckDigit(rpps.value);
+  const hasWrongCheckDigit = rpps.ok && !hasValidRppsCheckDigit(rpps.value);
   return (
     <TextField
       {...fieldProps}
@@ -17,7 +17,7 @@ export function RppsInput(fieldProps: Omit<TextFieldProps, 'label'>): ReactNode 
       inputMode="numeric"
       returnKeyType="done"
       maxLength={MAX_TEXT_LENGTH}
-      warning={isSuspect ? t('input.rpps.checkDigitWarning') : undefined}
+      warning={hasWrongCheckDigit ? t('input.rpps.checkDigitWarning') : undefined}
     />
   );
 }

@@ -19,7 +19,7 @@ interface ExportReadyProps {
 
 export function ExportReady({ header, result, onDone }: ExportReadyProps): ReactNode {
   const { t } = useTranslation(undefined, { keyPrefix: 'exportImport' });
-  const { status, wasOffered, shareExport } = useExportSharing(result);
+  const { status, wasShareSheetShown, shareExport } = useExportSharing(result);
   const { unreadableCount, missingAttestationCount } = result;
   const omissions = [
     ...(unreadableCount > 0 ? [t('export.unreadable', { count: unreadableCount })] : []),
@@ -37,13 +37,13 @@ export function ExportReady({ header, result, onDone }: ExportReadyProps): React
       footer={
         <>
           <Button
-            variant={wasOffered ? 'secondary' : 'primary'}
+            variant={wasShareSheetShown ? 'secondary' : 'primary'}
             icon="share-variant-outline"
-            label={t(wasOffered ? 'export.shareAgain' : 'export.share')}
+            label={t(wasShareSheetShown ? 'export.shareAgain' : 'export.share')}
             isBusy={status === 'sharing'}
             onPress={() => void shareExport()}
           />
-          {wasOffered && <Button label={t('done')} onPress={onDone} />}
+          {wasShareSheetShown && <Button label={t('done')} onPress={onDone} />}
         </>
       }
     >
@@ -53,7 +53,7 @@ export function ExportReady({ header, result, onDone }: ExportReadyProps): React
       {omissions.length > 0 && (
         <Notice tone="warning" title={t('export.partialTitle')} message={omissions.join(' ')} />
       )}
-      {wasOffered ? (
+      {wasShareSheetShown ? (
         <Notice title={t('export.checkTitle')} message={t('export.checkMessage')} />
       ) : (
         <Notice icon="tray-arrow-up" title={t('export.saveTitle')} message={t('export.saveMessage')} />
@@ -67,7 +67,7 @@ export function ExportReady({ header, result, onDone }: ExportReadyProps): React
         />
         <CountRow icon="file-document-edit-outline" label={t('drafts')} count={result.draftCount} />
       </Card>
-      <DiscardGuard hasChanges={!wasOffered} keyPrefix="exportImport.export.discard" />
+      <DiscardGuard hasChanges={!wasShareSheetShown} keyPrefix="exportImport.export.discard" />
     </Screen>
   );
 }

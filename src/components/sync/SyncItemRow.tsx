@@ -10,7 +10,7 @@ import { isAwaitingOriginal } from '../../utils/sync/syncQueue';
 
 type RecordItem = Exclude<SyncItem, { kind: 'event' }>;
 
-const ICONS: Record<RecordItem['kind'], IconName> = {
+const ICONS_BY_KIND: Record<RecordItem['kind'], IconName> = {
   profile: 'account-outline',
   draft: 'file-document-edit-outline',
   deletion: 'trash-can-outline',
@@ -28,12 +28,12 @@ export function SyncItemRow({ item, onOpenSeal }: SyncItemRowProps): ReactNode {
   const entry = useAccountState((state) =>
     state.archiveEntries.find(({ dossierId }) => dossierId === item.id),
   );
-  const isHeldBack = useAccountState((state) => isAwaitingOriginal(state.syncItems, item));
+  const isBlockedByOriginal = useAccountState((state) => isAwaitingOriginal(state.syncItems, item));
   const isSeal = item.kind === 'seal';
   const color = item.syncState === 'error' ? 'danger' : 'warning';
   return (
     <ListRow
-      icon={ICONS[item.kind]}
+      icon={ICONS_BY_KIND[item.kind]}
       iconColor={isSeal ? 'seal' : 'primary'}
       title={t(`sync.kinds.${isSeal && item.supersededToken !== null ? 'correction' : item.kind}`)}
       titleVariant="bodyStrong"
@@ -41,7 +41,7 @@ export function SyncItemRow({ item, onOpenSeal }: SyncItemRowProps): ReactNode {
         draft?.deathCity.name ?? entry?.summary?.cityName ?? '',
         draft?.callTime ? t('sync.calledAt', { time: formatTimestamp(draft.callTime) }) : '',
         entry ? t('sync.sealedAt', { time: formatTimestamp(entry.sealedAt) }) : '',
-        isHeldBack ? t('sync.awaitingOriginal') : '',
+        isBlockedByOriginal ? t('sync.awaitingOriginal') : '',
       ]}
       status={isSeal ? { icon: 'cellphone', label: t('sync.onlyOnThisPhone'), color } : undefined}
       onPress={isSeal ? () => onOpenSeal(item.id) : undefined}

@@ -30,7 +30,7 @@ export interface AccountState {
   archiveEntries: ArchiveEntry[];
   /** True while an edit exists in memory only. */
   hasSaveFailed: boolean;
-  /** Records that were set aside since the nurse last dismissed the notice. */
+  /** Records that were quarantined since the nurse last dismissed the notice. */
   unreadableRecordCount: number;
   /** True from the loss of the previous database's key until the nurse dismisses the notice. */
   hasQuarantinedData: boolean;

@@ -68,11 +68,11 @@ export async function createAccountStore(services: AccountServices, authUid: str
   if (restoreProgress.isComplete && nurse !== null) store.setState({ restoreStatus: 'complete' });
 
   const files = createEncryptedFiles(services.files, database);
-  // The sweep is housekeeping: its failure must not keep the nurse from her dossiers.
+  // A failure to delete unused audio must not prevent the account from opening.
   void Promise.allSettled([files.listIds('audio').then((ids) => deleteUnusedAudio(repository, files, ids))]);
 
   const sync = startSyncEngine(services, repository, store);
-  let closing: Promise<void> | null = null;
+  let closePromise: Promise<void> | null = null;
   return {
     getState: store.getState,
     getInitialState: store.getInitialState,
@@ -80,8 +80,8 @@ export async function createAccountStore(services: AccountServices, authUid: str
     actions: createActions({ repository, files, sync, clock: services.clock, random: services.random }),
     close() {
       sync.stop();
-      closing ??= repository.close();
-      return closing;
+      closePromise ??= repository.close();
+      return closePromise;
     },
   };
 }

@@ -3,7 +3,7 @@ import {
   buildDeletionChange,
   buildDraftChange,
   buildProfileChange,
-  withUpload,
+  addUpload,
 } from '../../services/storage/changes';
 import type { Change } from '../../services/storage/repository';
 import { type DraftRecord, draftRecordSchema } from '../../utils/dossier/schema';
@@ -17,7 +17,7 @@ type EditActions = Pick<AccountActions, 'saveNurse' | 'addDraft' | 'updateDraft'
 
 export function createEditActions({ repository, files, sync, clock }: ActionContext): EditActions {
   function saveEdit(kind: 'profile' | 'draft' | 'deletion', id: string, change: Change): void {
-    repository.save(withUpload({ kind, id, ...PENDING }, change));
+    repository.save(addUpload({ kind, id, ...PENDING }, change));
     sync.scheduleUpload();
   }
 

@@ -1,4 +1,4 @@
-import { buildIncomingDraftChange, buildSealItem, withUpload } from '../../services/storage/changes';
+import { buildIncomingDraftChange, buildSealItem, addUpload } from '../../services/storage/changes';
 import { buildIncomingSealChange } from '../../services/storage/incomingSeal';
 import { DOSSIER, type StoredDossier } from '../../services/storage/records';
 import type { Change } from '../../services/storage/repository';
@@ -44,7 +44,7 @@ export function createImportActions({ repository, sync, random }: ActionContext)
       assertOwner(dossierId, check.content.authUid);
       const isImported = await commitImport(dossierId, (stored) => {
         const change = buildIncomingSealChange({ dossierId, authUid, seal, check }, stored, deviceId);
-        return change && withUpload(buildSealItem(seal, check.content), change);
+        return change && addUpload(buildSealItem(seal, check.content), change);
       });
       if (isImported) sync.scheduleUpload();
       return isImported;

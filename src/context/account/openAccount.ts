@@ -24,10 +24,10 @@ async function registerStore(services: AccountServices, authUid: string): Promis
     ...members,
     close() {
       if (storesByUid.get(authUid) === store) storesByUid.delete(authUid);
-      const closing = close();
+      const closePromise = close();
       // The next opening waits for the last write. Its failure goes to the caller of `close`.
-      void mutex.runExclusive(() => Promise.allSettled([closing]));
-      return closing;
+      void mutex.runExclusive(() => Promise.allSettled([closePromise]));
+      return closePromise;
     },
   };
   storesByUid.set(authUid, store);

@@ -1,5 +1,5 @@
 import { deleteUnusedAudio } from '../../services/storage/audioCleanup';
-import { buildSealChange, buildSealItem, withUpload } from '../../services/storage/changes';
+import { buildSealChange, buildSealItem, addUpload } from '../../services/storage/changes';
 import { DOSSIER } from '../../services/storage/records';
 import type { RecordReader } from '../../services/storage/recordStore';
 import type { FrozenDossier } from '../../utils/seal/freezeDossier';
@@ -31,7 +31,7 @@ export async function sealDraft(
       return [];
     }
     const change = buildSealChange({ dossierId, seal, content, deviceSecret: record.deviceSecret });
-    return [withUpload(buildSealItem(seal, content), change)];
+    return [addUpload(buildSealItem(seal, content), change)];
   });
   sync.scheduleUpload(0);
   void deleteUnusedAudio(repository, files, audioIds);

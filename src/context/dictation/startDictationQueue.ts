@@ -44,7 +44,7 @@ export function startDictationQueue(store: AccountStore, services: QueueServices
     if (!isRunning) void task.runNow();
   }
 
-  const unsubscribeFunctions = [
+  const unsubscribers = [
     store.subscribe((state, previousState) => {
       if (getQueueKey(state) !== getQueueKey(previousState)) runQueue();
     }),
@@ -60,6 +60,6 @@ export function startDictationQueue(store: AccountStore, services: QueueServices
   return () => {
     isStopped = true;
     task.stop();
-    unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
   };
 }

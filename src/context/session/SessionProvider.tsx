@@ -16,7 +16,7 @@ export function SessionProvider({ children }: PropsWithChildren): ReactNode {
   );
 
   useEffect(() => {
-    // None of these may keep the nurse from her dossiers, and each runs again at the next start.
+    // No failure of these may block the start, and each runs again at the next start.
     void Promise.allSettled([
       services.files.purgeCache(),
       services.screenPrivacy.enableProtection(),

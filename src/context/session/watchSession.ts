@@ -14,7 +14,7 @@ export function watchSession(
   authUid: string,
   { onExpired, onRoleStale }: SessionListeners,
 ): Unsubscribe {
-  const subscriptions = [
+  const unsubscribers = [
     services.auth.subscribe((serverAuthUid) => {
       if (serverAuthUid !== authUid) onExpired();
     }),
@@ -23,5 +23,5 @@ export function watchSession(
     }),
     subscribeToForeground(services, onRoleStale),
   ];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

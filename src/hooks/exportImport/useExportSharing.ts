@@ -7,7 +7,7 @@ import { useAccountActions } from '../useAccount';
 export interface ExportSharing {
   status: 'idle' | 'sharing' | 'failed';
   /** True once the share sheet has closed. Neither platform tells whether the file was saved. */
-  wasOffered: boolean;
+  wasShareSheetShown: boolean;
   shareExport(): Promise<void>;
 }
 
@@ -15,7 +15,7 @@ export function useExportSharing({ location, sealedDossierIds }: ExportResult): 
   const { sharing } = useServices();
   const { recordAuditEvents } = useAccountActions();
   const [status, setStatus] = useState<ExportSharing['status']>('idle');
-  const [wasOffered, setWasOffered] = useState(false);
+  const [wasShareSheetShown, setWasShareSheetShown] = useState(false);
 
   async function shareExport(): Promise<void> {
     setStatus('sharing');
@@ -24,10 +24,10 @@ export function useExportSharing({ location, sealedDossierIds }: ExportResult): 
     } catch {
       return setStatus('failed');
     }
-    if (!wasOffered) recordAuditEvents(sealedDossierIds, 'exported');
-    setWasOffered(true);
+    if (!wasShareSheetShown) recordAuditEvents(sealedDossierIds, 'exported');
+    setWasShareSheetShown(true);
     setStatus('idle');
   }
 
-  return { status, wasOffered, shareExport };
+  return { status, wasShareSheetShown, shareExport };
 }

@@ -76,7 +76,7 @@ async function playAudio(audio: Uint8Array, onEnd: () => void): Promise<() => vo
     file.write(audio);
     const player = createAudioPlayer({ uri: file.uri });
     let isStopped = false;
-    const stop = (): void => {
+    const stopPlayback = (): void => {
       if (isStopped) return;
       isStopped = true;
       player.pause();
@@ -86,11 +86,11 @@ async function playAudio(audio: Uint8Array, onEnd: () => void): Promise<() => vo
     };
     player.addListener('playbackStatusUpdate', ({ didJustFinish }) => {
       if (!didJustFinish) return;
-      stop();
+      stopPlayback();
       onEnd();
     });
     player.play();
-    return stop;
+    return stopPlayback;
   } catch (error) {
     deleteIfExists(file);
     throw error;

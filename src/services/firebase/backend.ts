@@ -15,7 +15,7 @@ const AUDIT_EVENT_TYPES = auditEventSchema.shape.eventType.options;
 export function createFirebaseBackend({ auth, firestore, functions }: FirebaseConnection): Backend {
   const callPublishSeal = httpsCallable<PublishSealRequest, PublishSealResponse>(functions, 'publishSeal');
 
-  async function sendAs<Result>(authUid: string, request: () => Promise<Result>): Promise<Result> {
+  async function sendAsUser<Result>(authUid: string, request: () => Promise<Result>): Promise<Result> {
     await auth.authStateReady();
     const user = auth.currentUser;
     if (user?.uid !== authUid) throw new BackendError('unauthenticated');
@@ -29,7 +29,7 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
   }
 
   function countDocuments(authUid: string, documentQuery: Query): Promise<number> {
-    return sendAs(authUid, async () => (await getCount(documentQuery)).data().count);
+    return sendAsUser(authUid, async () => (await getCount(documentQuery)).data().count);
   }
 
   function queryDossiers(authUid: string, status: 'draft' | 'sealed'): Query {
@@ -43,41 +43,44 @@ export function createFirebaseBackend({ auth, firestore, functions }: FirebaseCo
   return {
     // The merge keeps the fields that a later version of the app has added.
     saveNurse: (authUid, nurse) =>
-      sendAs(authUid, () => setDoc(doc(firestore, 'nurses', authUid), nurse, { merge: true })),
+      sendAsUser(authUid, () => setDoc(doc(firestore, 'nurses', authUid), nurse, { merge: true })),
     saveDraft: (authUid, dossier) =>
-      sendAs(authUid, () => setDoc(doc(firestore, 'dossiers', dossier.id), dossier)),
+      sendAsUser(authUid, () => setDoc(doc(firestore, 'dossiers', dossier.id), dossier)),
     deleteDraft: (authUid, event) =>
-      sendAs(authUid, () =>
+      sendAsUser(authUid, () =>
         writeBatch(firestore)
           .delete(doc(firestore, 'dossiers', event.dossierId))
           .set(doc(firestore, 'events', getDeletionEventId(event.dossierId, event.deviceId)), event)
           .commit(),
       ),
-    saveEvent: (authUid, event) => sendAs(authUid, () => setDoc(doc(firestore, 'events', event.id), event)),
+    saveEvent: (authUid, event) =>
+      sendAsUser(authUid, () => setDoc(doc(firestore, 'events', event.id), event)),
     async publishSeal(authUid, { sealedContent, sealedAt }) {
-      await sendAs(authUid, () => callPublishSeal({ sealedContent, sealedAt }));
+      await sendAsUser(authUid, () => callPublishSeal({ sealedContent, sealedAt }));
     },
 
     fetchNurse: (authUid) =>
-      sendAs(authUid, async () => {
+      sendAsUser(authUid, async () => {
         const snapshot = await getDoc(doc(firestore, 'nurses', authUid));
         if (!snapshot.exists()) return null;
         return nurseSchema.strip().safeParse(snapshot.data()).data ?? 'unsupported';
       }),
     fetchDrafts: (authUid, cursor) =>
-      sendAs(authUid, () =>
+      sendAsUser(authUid, () =>
         fetchPageById(queryDossiers(authUid, 'draft'), draftDossierSchema.strip(), cursor),
       ),
     fetchDeletions: (authUid, cursor) =>
-      sendAs(authUid, () =>
+      sendAsUser(authUid, () =>
         fetchPageById(queryEvents(authUid, ['draft_deleted']), deletionEventSchema, cursor),
       ),
     countSealedDossiers: (authUid) => countDocuments(authUid, queryDossiers(authUid, 'sealed')),
-    fetchSeals: (authUid, cursor) => sendAs(authUid, () => fetchSealPage(firestore, authUid, cursor)),
+    fetchSeals: (authUid, cursor) => sendAsUser(authUid, () => fetchSealPage(firestore, authUid, cursor)),
     fetchSealedDossiers: (authUid, cursor) =>
-      sendAs(authUid, () => fetchPageById(queryDossiers(authUid, 'sealed'), sealedDossierSchema, cursor)),
+      sendAsUser(authUid, () => fetchPageById(queryDossiers(authUid, 'sealed'), sealedDossierSchema, cursor)),
     countEvents: (authUid) => countDocuments(authUid, queryEvents(authUid, AUDIT_EVENT_TYPES)),
     fetchEvents: (authUid, cursor) =>
-      sendAs(authUid, () => fetchPageById(queryEvents(authUid, AUDIT_EVENT_TYPES), auditEventSchema, cursor)),
+      sendAsUser(authUid, () =>
+        fetchPageById(queryEvents(authUid, AUDIT_EVENT_TYPES), auditEventSchema, cursor),
+      ),
   };
 }

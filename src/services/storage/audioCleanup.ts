@@ -3,7 +3,7 @@ import type { Repository } from './repository';
 
 /**
  * Deletes those of `audioIds` that no draft refers to, once that is true on disk as well.
- * It never rejects: the sweep at the next start deletes whatever a failure leaves behind.
+ * It never rejects: the call at the next start deletes whatever a failure leaves behind.
  */
 export async function deleteUnusedAudio(
   repository: Repository,

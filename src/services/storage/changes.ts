@@ -31,7 +31,7 @@ export function buildSealItem({ verifyToken }: Seal, { dossierId, supersededToke
 }
 
 /** Extends `change` so that it also queues `item`. */
-export function withUpload(item: SyncItem, change: Change = {}): Change {
+export function addUpload(item: SyncItem, change: Change = {}): Change {
   return {
     writes: change.writes,
     updateState(state) {

@@ -41,7 +41,7 @@ export function createRecordStore(
   }
 
   /** Moves the stored text to a key of its own, which frees `key` for a copy from the server. */
-  function setAside(key: string, storedText: string): void {
+  function quarantineRecord(key: string, storedText: string): void {
     stage([
       { key: `unreadable/${key}/${sha256.hex(storedText)}`, value: storedText },
       { key, value: null },
@@ -59,7 +59,7 @@ export function createRecordStore(
     if (storedText === null) return null;
     const result = decodeRecord(cipher, type.schema, storedText);
     if (result.isReadable) return result.value;
-    if (!type.isDerived) setAside(key, storedText);
+    if (!type.isDerived) quarantineRecord(key, storedText);
     return null;
   }
 

@@ -3,7 +3,7 @@ import type { Repository } from '../storage/repository';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
 
-/** Sends the account's requests with a timeout, and records in the state whether the server answers. */
+/** Sends the account's requests with a timeout, and records in the state whether the server responds. */
 export interface RequestSender {
   send<Result>(request: (backend: Backend, authUid: string) => Promise<Result>): Promise<Result>;
   /** Rejects the requests in flight and every later one. */
@@ -16,17 +16,17 @@ export function createRequestSender(backend: Backend, repository: Repository): R
 
   function addTimeout<Result>(response: Promise<Result>): Promise<Result> {
     return new Promise((resolve, reject) => {
-      const timer = setTimeout(abort, REQUEST_TIMEOUT_MS);
-      function release(): void {
+      const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+      function releaseRequest(): void {
         clearTimeout(timer);
-        abortCallbacks.delete(abort);
+        abortCallbacks.delete(abortRequest);
       }
-      function abort(): void {
-        release();
+      function abortRequest(): void {
+        releaseRequest();
         reject(new BackendError('unreachable'));
       }
-      abortCallbacks.add(abort);
-      void response.then(resolve, reject).then(release);
+      abortCallbacks.add(abortRequest);
+      void response.then(resolve, reject).then(releaseRequest);
     });
   }
 
@@ -48,7 +48,7 @@ export function createRequestSender(backend: Backend, repository: Repository): R
     },
     stop() {
       isStopped = true;
-      for (const abort of [...abortCallbacks]) abort();
+      for (const abortRequest of [...abortCallbacks]) abortRequest();
     },
   };
 }

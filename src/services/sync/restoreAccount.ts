@@ -37,7 +37,7 @@ export async function restoreAccount(
     if (isFirstPass) repository.setState({ restoreStatus: 'interrupted' });
     return 'retry';
   }
-  // A record that was set aside during this pass needs another one.
+  // A record that was quarantined during this pass needs another one.
   if (repository.getState().unreadableRecordCount > unreadableRecordCount) return 'retry';
   repository.save(buildProgressChange({ isComplete: true }));
   repository.setState({ restoreStatus: 'complete' });

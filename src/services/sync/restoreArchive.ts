@@ -40,7 +40,7 @@ async function buildSealChanges(
 }
 
 /**
- * Stores a page with its cursor in one write. When a record was set aside meanwhile, the progress
+ * Stores a page with its cursor in one write. When a record was quarantined meanwhile, the progress
  * has been reset so that it is fetched again, and the cursor must not move past it.
  */
 function commitPage(

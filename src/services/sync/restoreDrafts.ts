@@ -8,7 +8,7 @@ import {
   buildDeletionChange,
   buildDraftChange,
   buildIncomingDraftChange,
-  withUpload,
+  addUpload,
 } from '../storage/changes';
 import { DOSSIER, type StoredDossier } from '../storage/records';
 import type { Change, Repository } from '../storage/repository';
@@ -23,7 +23,7 @@ function reconcileKnownDraft(state: AccountState, dossier: DraftDossier): Change
   const comparison = compareVersions(record.dossier, dossier);
   if (comparison === 'identical') return null;
   const isOwnDraft = dossier.deviceId === state.deviceId;
-  if (comparison === 'local_wins' && isOwnDraft) return withUpload({ kind: 'draft', id, ...PENDING });
+  if (comparison === 'local_wins' && isOwnDraft) return addUpload({ kind: 'draft', id, ...PENDING });
   return buildDraftChange({ ...record, dossier });
 }
 

@@ -1,6 +1,6 @@
 import { PENDING } from '../../utils/sync/syncItem';
 import { compareVersions } from '../../utils/sync/versionOrder';
-import { buildProfileChange, withUpload } from '../storage/changes';
+import { buildProfileChange, addUpload } from '../storage/changes';
 import type { Repository } from '../storage/repository';
 import type { RequestSender } from './requestSender';
 
@@ -19,7 +19,7 @@ export async function restoreProfile(
   const comparison = nurse === null ? 'server_wins' : compareVersions(nurse, serverNurse);
   if (comparison === 'server_wins') repository.save(buildProfileChange(serverNurse));
   if (comparison === 'local_wins' && !syncItems.some(({ id }) => id === authUid)) {
-    repository.save(withUpload({ kind: 'profile', id: authUid, ...PENDING }));
+    repository.save(addUpload({ kind: 'profile', id: authUid, ...PENDING }));
   }
   return 'done';
 }

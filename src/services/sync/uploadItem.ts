@@ -16,7 +16,7 @@ function getRefusal(error: unknown): UploadRefusal | null {
   return error.failure === 'unreachable' || error.failure === 'unauthenticated' ? null : error.failure;
 }
 
-/** Sends nothing when the record was set aside as unreadable or is no longer of the item's kind. */
+/** Sends nothing when the record was quarantined as unreadable or is no longer of the item's kind. */
 async function sendDossier(
   repository: Repository,
   sender: RequestSender,

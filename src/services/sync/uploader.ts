@@ -10,7 +10,7 @@ const BATCH_SIZE = 8;
 export interface Uploader {
   /** Tries each pending item once, and stops early when a whole batch fails. */
   uploadQueue(): Promise<TaskResult>;
-  /** Makes the refused items eligible until the server answers for them again. */
+  /** Makes the refused items eligible until the server responds to them again. */
   retryRefusedItems(): void;
 }
 
@@ -25,7 +25,7 @@ export function createUploader(repository: Repository, sender: RequestSender): U
     );
   }
 
-  /** Resolves to false when the item got no answer. */
+  /** Resolves to false when the item got no response. */
   async function attemptUpload(item: SyncItem): Promise<boolean> {
     if ((await uploadItem(repository, sender, item)) === 'failed') {
       failureCounts.set(item.id, (failureCounts.get(item.id) ?? 0) + 1);
@@ -43,8 +43,8 @@ export function createUploader(repository: Repository, sender: RequestSender): U
       const remainingItems = listEligibleItems().filter(({ id }) => !attemptedIds.has(id));
       const batch = sortForUpload(remainingItems, failureCounts).slice(0, BATCH_SIZE);
       for (const { id } of batch) attemptedIds.add(id);
-      const answers = await Promise.all(batch.map(attemptUpload));
-      if (!answers.includes(true)) return;
+      const hasResponses = await Promise.all(batch.map(attemptUpload));
+      if (!hasResponses.includes(true)) return;
     }
   }
 

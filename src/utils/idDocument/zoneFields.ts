@@ -45,9 +45,9 @@ function countValidFields({ details }: MrzResult): number {
 }
 
 function parseZone(zone: ZoneLines): MrzResult {
-  const asRead = parseMrz(zone.lines, { autocorrect: true });
+  const uncorrected = parseMrz(zone.lines, { autocorrect: true });
   const corrected = parseMrz(correctMixedFields(zone), { autocorrect: true });
-  return countValidFields(corrected) > countValidFields(asRead) ? corrected : asRead;
+  return countValidFields(corrected) > countValidFields(uncorrected) ? corrected : uncorrected;
 }
 
 function getDocumentType({ format, lines: [firstLine = ''] }: ZoneLines): IdDocumentType {

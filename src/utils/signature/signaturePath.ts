@@ -3,7 +3,7 @@ import { getStroke, type StrokeOptions } from 'perfect-freehand';
 import { parseStroke, type Point } from './strokes';
 
 /** The stored points are already smoothed, hence no `streamline`. */
-const PEN_OPTIONS: StrokeOptions = { size: 10, thinning: 0.45, smoothing: 0.4, streamline: 0, last: true };
+const STROKE_OPTIONS: StrokeOptions = { size: 10, thinning: 0.45, smoothing: 0.4, streamline: 0, last: true };
 
 function formatPoint([x, y]: Point): string {
   return `${x.toFixed(1)},${y.toFixed(1)}`;
@@ -15,7 +15,7 @@ function getMidpoint([startX, startY]: Point, [endX, endY]: Point): Point {
 
 /** Joins the midpoints of the pen's outline with quadratic curves. */
 function buildStrokePath(stroke: string): string {
-  const outline = getStroke(parseStroke(stroke), PEN_OPTIONS);
+  const outline = getStroke(parseStroke(stroke), STROKE_OPTIONS);
   const [firstPoint] = outline;
   if (firstPoint === undefined) return '';
   const curves = outline.map((point, index) => {

@@ -1,6 +1,6 @@
 import { type ColorRole, SEAL_MARK } from '../../../../components/theme/tokens';
 import { html, type Html } from '../../../../src/utils/encoding/html';
-import type { Answer } from '../answer';
+import type { LookupResult } from '../lookupResult';
 
 interface StatusMark {
   colorRole: ColorRole;
@@ -13,7 +13,7 @@ const CLOCK_PATH = 'M36 22v15l9 6';
 const ARROW_PATH = 'M24 36h24M38 26l10 10-10 10';
 const EXCLAMATION_PATH = 'M36 23v17M36 48.5v.5';
 
-const STATUS_MARKS: Record<Answer['status'], StatusMark> = {
+const STATUS_MARKS: Record<LookupResult['status'], StatusMark> = {
   valid: { colorRole: 'success', glyphPath: SEAL_MARK.checkPath },
   match: { colorRole: 'success', glyphPath: SEAL_MARK.checkPath },
   altered: { colorRole: 'danger', glyphPath: CROSS_PATH },
@@ -27,7 +27,7 @@ const STATUS_MARKS: Record<Answer['status'], StatusMark> = {
 };
 
 /** Only a verdict gets the ring of the seal: a neutral state must not look like a stamp. */
-export function renderStatusMark(status: Answer['status']): Html {
+export function renderStatusMark(status: LookupResult['status']): Html {
   const { colorRole, glyphPath } = STATUS_MARKS[status];
   const { size, tickRadius, tickDashes, circleRadius } = SEAL_MARK;
   const center = size / 2;

@@ -1,7 +1,7 @@
 import { html, type Html } from '../../../../src/utils/encoding/html';
 import { formatTimestamp } from '../../../../src/utils/format/timestamp';
 import type { Language } from '../../../../src/utils/server/contracts';
-import type { Answer } from '../answer';
+import type { LookupResult } from '../lookupResult';
 import { renderIcon } from './icons';
 import { PAGE_STRINGS } from './pageStrings';
 import { renderIdentityForm } from './renderIdentityForm';
@@ -38,18 +38,18 @@ function renderCollapsedForm(actionUrl: string, language: Language): Html {
 }
 
 /** Renders what follows the title and the advice: the facts, the form or the next step. */
-export function renderDetails(answer: Answer, sealPath: string, language: Language): Html | null {
+export function renderDetails(result: LookupResult, sealPath: string, language: Language): Html | null {
   const strings = PAGE_STRINGS[language];
   const actionUrl = `${sealPath}/match?lang=${language}`;
   const renderSealLink = (label: string): Html =>
     html`<a class="button" href="${sealPath}?lang=${language}">${label}</a>`;
 
-  switch (answer.status) {
+  switch (result.status) {
     case 'valid':
-      return html`${renderSealFacts(answer.sealedAt, answer.surnameInitial, language)}
+      return html`${renderSealFacts(result.sealedAt, result.surnameInitial, language)}
       ${renderCollapsedForm(actionUrl, language)}`;
     case 'superseded':
-      return renderSealFacts(answer.sealedAt, answer.surnameInitial, language);
+      return renderSealFacts(result.sealedAt, result.surnameInitial, language);
     case 'altered':
       return renderFacts([[strings.facts.fingerprint, strings.facts.fingerprintDiffers]]);
     case 'pending':
@@ -59,14 +59,14 @@ export function renderDetails(answer: Answer, sealPath: string, language: Langua
       return html`<dl class="card">
           <div class="stacked">
             <dt>${strings.facts.documentTitle}</dt>
-            <dd lang="fr">${answer.documentTitle}</dd>
+            <dd lang="fr">${result.documentTitle}</dd>
           </div>
         </dl>
         <p class="note">${strings.form.scopeNote}</p>
         ${renderSealLink(strings.backToSeal)}`;
     case 'no_match':
     case 'invalid_input':
-      return html`<div class="card">${renderIdentityForm(answer.form, actionUrl, language)}</div>`;
+      return html`<div class="card">${renderIdentityForm(result.form, actionUrl, language)}</div>`;
     case 'rate_limited':
       return renderSealLink(strings.backToSeal);
     case 'malformed_link':

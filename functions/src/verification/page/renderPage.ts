@@ -1,16 +1,16 @@
 import { DARK_COLORS, LIGHT_COLORS } from '../../../../components/theme/tokens';
 import { html } from '../../../../src/utils/encoding/html';
 import type { Language } from '../../../../src/utils/server/contracts';
-import type { Answer } from '../answer';
+import type { LookupResult } from '../lookupResult';
 import { renderStatusMark } from './icons';
 import { PAGE_STRINGS } from './pageStrings';
 import { STYLE_ELEMENT } from './pageStyle';
 import { renderDetails } from './renderDetails';
 
 /** Returns a complete document that needs no script. `verifyToken` is null for a malformed link. */
-export function renderPage(answer: Answer, verifyToken: string | null, language: Language): string {
+export function renderPage(result: LookupResult, verifyToken: string | null, language: Language): string {
   const strings = PAGE_STRINGS[language];
-  const { title, explanation, advice } = strings.screens[answer.status];
+  const { title, explanation, advice } = strings.screens[result.status];
   const otherLanguage = language === 'fr' ? 'en' : 'fr';
   const sealPath = verifyToken === null ? '/' : `/v/${verifyToken}`;
   return html`<!doctype html>
@@ -32,11 +32,11 @@ export function renderPage(answer: Answer, verifyToken: string | null, language:
           <span class="note">${strings.pageName}</span>
         </header>
         <main>
-          ${renderStatusMark(answer.status)}
+          ${renderStatusMark(result.status)}
           <h1>${title}</h1>
           <p>${explanation}</p>
           <p class="advice">${advice}</p>
-          ${renderDetails(answer, sealPath, language)}
+          ${renderDetails(result, sealPath, language)}
         </main>
         <footer>
           <p class="note">${strings.privacyNote}</p>

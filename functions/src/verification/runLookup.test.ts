@@ -1,6 +1,6 @@
 import { logger } from 'firebase-functions/logger';
 
-import { LOOKUP_TIMEOUT_MS, resolveAnswer } from './resolveAnswer';
+import { LOOKUP_TIMEOUT_MS, runLookup } from './runLookup';
 
 const VERIFY_TOKEN = 'a'.repeat(22);
 
@@ -17,23 +17,23 @@ afterEach(() => {
 });
 
 test('answers unavailable, not a status, when the database fails', async () => {
-  const answer = await resolveAnswer(VERIFY_TOKEN, () => Promise.reject(new Error('UNAVAILABLE')));
+  const result = await runLookup(VERIFY_TOKEN, () => Promise.reject(new Error('UNAVAILABLE')));
 
-  expect(answer).toEqual({ status: 'unavailable' });
+  expect(result).toEqual({ status: 'unavailable' });
 });
 
 test('answers unavailable when the database never replies', async () => {
-  const answer = resolveAnswer(VERIFY_TOKEN, () => new Promise(() => {}));
+  const result = runLookup(VERIFY_TOKEN, () => new Promise(() => {}));
 
   jest.advanceTimersByTime(LOOKUP_TIMEOUT_MS);
 
-  expect(await answer).toEqual({ status: 'unavailable' });
+  expect(await result).toEqual({ status: 'unavailable' });
 });
 
 test('logs the code of a failure and not its message', async () => {
   const error = Object.assign(new Error('Cannot store Jeanne Delorme'), { code: 14 });
 
-  await resolveAnswer(VERIFY_TOKEN, () => Promise.reject(error));
+  await runLookup(VERIFY_TOKEN, () => Promise.reject(error));
 
   expect(logSpy.mock.calls).toEqual([['Seal lookup failed', { errorCode: '14' }]]);
 });

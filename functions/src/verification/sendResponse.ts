@@ -1,7 +1,7 @@
 import type { HttpsFunction, Request } from 'firebase-functions/https';
 
 import type { Language } from '../../../src/utils/server/contracts';
-import type { Answer } from './answer';
+import type { LookupResult } from './lookupResult';
 import { STYLE_HASH } from './page/pageStyle';
 import { renderPage } from './page/renderPage';
 
@@ -23,7 +23,7 @@ const HEADERS = {
   'X-Robots-Tag': 'noindex, nofollow',
 };
 
-const ERROR_STATUS_CODES: Partial<Record<Answer['status'], number>> = {
+const ERROR_STATUS_CODES: Partial<Record<LookupResult['status'], number>> = {
   invalid_input: 400,
   malformed_link: 404,
   rate_limited: 429,
@@ -39,21 +39,21 @@ export function sendPage(
   request: Request,
   response: HttpResponse,
   verifyToken: string | null,
-  answer: Answer,
+  result: LookupResult,
 ): void {
-  const page = renderPage(answer, verifyToken, selectLanguage(request));
+  const page = renderPage(result, verifyToken, selectLanguage(request));
   response
-    .status(ERROR_STATUS_CODES[answer.status] ?? 200)
+    .status(ERROR_STATUS_CODES[result.status] ?? 200)
     .set(HEADERS)
     .type('html')
     .send(page);
 }
 
 /** An error has no `status` key, so that no client can take it for the status of a seal. */
-export function sendJson(response: HttpResponse, answer: Answer): void {
-  const errorStatusCode = ERROR_STATUS_CODES[answer.status];
+export function sendJson(response: HttpResponse, result: LookupResult): void {
+  const errorStatusCode = ERROR_STATUS_CODES[result.status];
   response
     .status(errorStatusCode ?? 200)
     .set(HEADERS)
-    .json(errorStatusCode === undefined ? answer : { error: answer.status });
+    .json(errorStatusCode === undefined ? result : { error: result.status });
 }

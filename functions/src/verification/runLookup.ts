@@ -3,7 +3,7 @@ import { logger } from 'firebase-functions/logger';
 import { raceWithTimeout } from '../../../src/utils/raceWithTimeout';
 import { verifyTokenSchema } from '../../../src/utils/seal/v1/fields';
 import { getErrorCode } from '../getErrorCode';
-import type { Answer } from './answer';
+import type { LookupResult } from './lookupResult';
 
 /** Firestore retries an outage for longer than the 60 s after which Hosting shows its own error. */
 export const LOOKUP_TIMEOUT_MS = 25_000;
@@ -15,10 +15,10 @@ export function parseVerifyToken(urlPath: string): string | null {
 }
 
 /** Runs `lookUp`. A failure or a timeout gives the error page, never a seal status. */
-export async function resolveAnswer(
+export async function runLookup(
   verifyToken: string | null,
-  lookUp: (verifyToken: string) => Promise<Answer>,
-): Promise<Answer> {
+  lookUp: (verifyToken: string) => Promise<LookupResult>,
+): Promise<LookupResult> {
   if (verifyToken === null) return { status: 'malformed_link' };
   try {
     const timeoutError = new DOMException('Lookup timed out', 'TimeoutError');

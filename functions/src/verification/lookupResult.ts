@@ -3,23 +3,23 @@ import type { Verification } from '../seal/readVerification';
 import type { IdentityForm } from './identityForm';
 
 /** Everything that a visitor learns from a token alone. */
-export type SealAnswer =
+export type SealResult =
   | { status: 'valid' | 'superseded'; sealedAt: string; surnameInitial: string | null }
   | { status: 'altered' | 'pending'; sealedAt: null; surnameInitial: null };
 
-export type MatchAnswer =
+export type MatchResult =
   | { status: 'match'; documentTitle: string }
   | { status: 'no_match' | 'invalid_input'; form: IdentityForm }
   | { status: 'rate_limited' };
 
-export interface ErrorAnswer {
+export interface ErrorResult {
   status: 'malformed_link' | 'unavailable';
 }
 
 /** The only input of the page: no sealed content reaches the templates. */
-export type Answer = SealAnswer | MatchAnswer | ErrorAnswer;
+export type LookupResult = SealResult | MatchResult | ErrorResult;
 
-export function buildSealAnswer(verification: Verification): SealAnswer {
+export function buildSealResult(verification: Verification): SealResult {
   if (!('publication' in verification)) {
     return { status: verification.status, sealedAt: null, surnameInitial: null };
   }
