@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { normalizeSearchText } from '../../../src/utils/format/normalizeText';
+import { buildNameKey } from '../../../src/utils/format/normalizeText';
 import { MAX_TEXT_LENGTH } from '../../../src/utils/limits';
 import { parsePastDate } from '../../../src/utils/parse/calendarDate';
 import type { ParseResult } from '../../../src/utils/parse/parseResult';
@@ -20,16 +20,12 @@ const bodySchema = z
   .object({ surname: fieldSchema, birthDate: fieldSchema })
   .catch({ surname: '', birthDate: '' });
 
-function buildSurnameKey(surname: string): string {
-  return normalizeSearchText(surname).replaceAll(' ', '');
-}
-
 export function parseIdentityForm(requestBody: unknown, currentDate: string): IdentityForm {
   const { surname, birthDate } = bodySchema.parse(requestBody);
   return {
     surnameText: surname,
     birthDateText: birthDate,
-    surnameKey: buildSurnameKey(surname),
+    surnameKey: buildNameKey(surname),
     birthDate: parsePastDate(birthDate, currentDate),
   };
 }
@@ -40,6 +36,6 @@ export function isFormComplete({ surnameKey, birthDate }: IdentityForm): boolean
 
 /** The paper shows the birth name and the usage name, and a relative may type either. */
 export function isSameIdentity({ surnameKey, birthDate }: IdentityForm, deceased: Deceased): boolean {
-  const surnameKeys = [deceased.surname, deceased.usageName].map(buildSurnameKey).filter((key) => key !== '');
+  const surnameKeys = [deceased.surname, deceased.usageName].map(buildNameKey).filter((key) => key !== '');
   return surnameKeys.includes(surnameKey) && birthDate.ok && birthDate.value === deceased.birthDate;
 }

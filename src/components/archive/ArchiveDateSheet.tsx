@@ -7,8 +7,8 @@ import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import type { ArchiveItem } from '../../utils/archive/archiveItems';
 import { listArchivePeriods, type PeriodUnit } from '../../utils/archive/archiveRows';
-import { formatMonthName } from '../../utils/archive/formatMonth';
 import { formatBirthDate as formatPartialDate } from '../../utils/format/birthDate';
+import { formatMonthName } from '../../utils/format/monthName';
 
 interface ArchiveDateSheetProps {
   /** Newest first. */

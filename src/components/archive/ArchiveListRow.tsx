@@ -11,7 +11,7 @@ import { useColors } from '../../../components/theme/useColors';
 import { type PublicationState, usePublicationState } from '../../hooks/archive/usePublicationState';
 import type { ArchiveItem } from '../../utils/archive/archiveItems';
 import type { ArchiveRow } from '../../utils/archive/archiveRows';
-import { formatMonthName } from '../../utils/archive/formatMonth';
+import { formatMonthName } from '../../utils/format/monthName';
 import { describeIntervention, describeOutcome, describeTimeAndPlace } from './describeIntervention';
 
 /** The outcome, followed by whatever sets the dossier apart. */

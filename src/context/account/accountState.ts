@@ -9,8 +9,6 @@ import type { Seal, SealCheckResult } from '../../utils/seal/seal';
 import type { RestoreProgress } from '../../utils/sync/restoreProgress';
 import type { SyncItem } from '../../utils/sync/syncItem';
 
-export type SyncState = 'pending' | 'synced' | 'error';
-
 export interface SealedDossier {
   dossierId: string;
   seal: Seal;

@@ -7,6 +7,7 @@ import type { DraftRecord } from '../../utils/dossier/schema';
 import { serializeRecord } from '../../utils/export/exportRecords';
 import { createExportWriter, type ExportWriter } from '../../utils/export/exportWriter';
 import { getAttestationFilePath, getDossierFilePath, PROFILE_FILE_PATH } from '../../utils/export/format';
+import { compareTimestamps } from '../../utils/format/timestamp';
 import type { Nurse } from '../../utils/nurse/schema';
 import type { AccountActions } from '../account/accountState';
 import { getAttestationPdf } from '../attestation/getAttestationPdf';
@@ -74,8 +75,8 @@ async function addDossiers(
   }
 
   // Oldest first, so that an import meets each original before its correction.
-  const sortedEntries = [...request.archiveEntries].sort(
-    (a, b) => Date.parse(a.sealedAt) - Date.parse(b.sealedAt),
+  const sortedEntries = [...request.archiveEntries].sort((first, second) =>
+    compareTimestamps(first.sealedAt, second.sealedAt),
   );
   await runSteps([...sortedEntries, ...request.drafts], request, (item) =>
     'dossier' in item

@@ -1,13 +1,14 @@
-import { useSealSyncState } from '../sync/useSealSyncState';
 import { useAccountState } from '../useAccount';
 
 export type PublicationState = 'published' | 'pending' | 'offline' | 'refused';
 
 /** Whether the server holds the seal of `dossierId`, which its QR code needs. */
 export function usePublicationState(dossierId: string): PublicationState {
-  const syncState = useSealSyncState(dossierId);
+  const syncState = useAccountState(
+    ({ syncItems }) => syncItems.find(({ id }) => id === dossierId)?.syncState,
+  );
   const isOffline = useAccountState((state) => state.isOffline);
-  if (syncState === 'synced') return 'published';
+  if (syncState === undefined) return 'published';
   if (syncState === 'error') return 'refused';
   return isOffline ? 'offline' : 'pending';
 }

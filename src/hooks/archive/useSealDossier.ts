@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
+import type { ArchiveItem } from '../../utils/archive/archiveItems';
 import {
   findSealBlocker,
   listSealWarnings,
@@ -20,16 +21,15 @@ export interface SealPreview {
   isSealing: boolean;
   hasFailed: boolean;
   /** Seals exactly `frozenDossier`. False when the write fails, which leaves the draft as it was. */
-  seal(): Promise<boolean>;
+  sealDossier(): Promise<boolean>;
 }
 
 /** The nonce is drawn once, so the fingerprint changes only if the draft or the profile does. */
-function useFrozenDossier(dossierId: string): FrozenDossier | SealBlocker {
+function useFrozenDossier(dossierId: string, items: ArchiveItem[]): FrozenDossier | SealBlocker {
   const { random } = useServices();
   const record = useAccountState((state) => state.drafts[dossierId]);
   const nurse = useAccountState((state) => state.nurse);
   const canEdit = useCanEdit();
-  const { items } = useArchive();
   const [nonce] = useState(() => random.getBytes(NONCE_BYTE_COUNT));
   const blocker = record && nurse && findSealBlocker(record, nurse, items);
   return useMemo(() => {
@@ -42,7 +42,7 @@ function useFrozenDossier(dossierId: string): FrozenDossier | SealBlocker {
 export function useSealDossier(dossierId: string): SealPreview | SealBlocker {
   const { sealDraft } = useAccountActions();
   const { items } = useArchive();
-  const currentPreview = useFrozenDossier(dossierId);
+  const currentPreview = useFrozenDossier(dossierId, items);
   const [firstPreview] = useState(currentPreview);
   // Sealing removes the draft, so the confirmed content stays here until the screen closes.
   const [confirmedDossier, setConfirmedDossier] = useState<FrozenDossier | null>(null);
@@ -51,7 +51,7 @@ export function useSealDossier(dossierId: string): SealPreview | SealBlocker {
   const frozenDossier = confirmedDossier ?? currentPreview;
   if (typeof frozenDossier === 'string') return frozenDossier;
 
-  const seal = async (): Promise<boolean> => {
+  const sealDossier = async (): Promise<boolean> => {
     setConfirmedDossier(frozenDossier);
     setHasFailed(false);
     try {
@@ -70,6 +70,6 @@ export function useSealDossier(dossierId: string): SealPreview | SealBlocker {
     hasChanged: typeof firstPreview !== 'string' && firstPreview.fingerprint !== frozenDossier.fingerprint,
     isSealing: confirmedDossier !== null,
     hasFailed,
-    seal,
+    sealDossier,
   };
 }

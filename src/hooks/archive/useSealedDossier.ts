@@ -12,7 +12,7 @@ export type SealedDossierState =
   | { status: 'valid'; dossier: VerifiedDossier }
   | { status: 'loading' | 'unreadable' | 'altered' | 'unsupported_version' };
 
-function toState({ check, ...dossier }: SealedDossier): SealedDossierState {
+function convertToState({ check, ...dossier }: SealedDossier): SealedDossierState {
   return check.status === 'valid'
     ? { status: 'valid', dossier: { ...dossier, content: check.content } }
     : check;
@@ -24,7 +24,7 @@ export function useSealedDossier(dossierId: string): { state: SealedDossierState
   const [state, setState] = useState<SealedDossierState>({ status: 'loading' });
   const reload = useCallback(() => {
     readSealedDossier(dossierId).then(
-      (sealedDossier) => setState(toState(sealedDossier)),
+      (sealedDossier) => setState(convertToState(sealedDossier)),
       () => setState({ status: 'unreadable' }),
     );
   }, [readSealedDossier, dossierId]);

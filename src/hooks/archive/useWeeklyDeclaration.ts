@@ -3,7 +3,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useServices } from '../../context/ServicesContext';
 import {
   type DeclaredCertification,
-  filterByWeek,
+  filterCertificationsByWeek,
   getIsoWeek,
   type IsoWeek,
   listCertifications,
@@ -25,5 +25,5 @@ export function useWeeklyDeclaration(weekOffset: number): WeeklyDeclaration {
   // Another week may have started while the app was in the background.
   const currentDate = useSyncExternalStore(appState.subscribe, () => getIsoDate(clock.getTimestamp()));
   const week = getIsoWeek(currentDate, weekOffset);
-  return { archive, week, certifications: filterByWeek(allCertifications, week) };
+  return { archive, week, certifications: filterCertificationsByWeek(allCertifications, week) };
 }

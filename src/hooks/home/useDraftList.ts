@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { isSealedElsewhere } from '../../utils/archive/sealBlocker';
 import { findLocalCopy } from '../../utils/dossier/copyDraft';
 import type { DraftDossier } from '../../utils/dossier/schema';
+import { compareTimestamps } from '../../utils/format/timestamp';
 import { useArchive } from '../archive/useArchive';
 import { useAccountState } from '../useAccount';
 
@@ -33,5 +34,5 @@ export function useDraftList(): DraftListItem[] {
       isFromOtherDevice: dossier.deviceId !== deviceId,
       isAlreadySealed: isSealedElsewhere(dossier, items),
     }))
-    .sort((first, second) => Date.parse(second.dossier.createdAt) - Date.parse(first.dossier.createdAt));
+    .sort((first, second) => compareTimestamps(second.dossier.createdAt, first.dossier.createdAt));
 }

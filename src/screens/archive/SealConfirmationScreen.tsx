@@ -44,11 +44,11 @@ export function SealConfirmationScreen({
     );
   }
 
-  const { frozenDossier, warnings, hasChanged, isSealing, hasFailed, seal } = preview;
+  const { frozenDossier, warnings, hasChanged, isSealing, hasFailed, sealDossier } = preview;
   const { dossier } = frozenDossier.content;
 
   async function confirmSeal(): Promise<void> {
-    if (!(await seal())) return;
+    if (!(await sealDossier())) return;
     resetAboveTabs(navigation, [{ name: 'Sealed', key: `${dossierId}-sealed`, params: { dossierId } }]);
   }
 

@@ -1,3 +1,4 @@
+import { compareTimestamps } from '../format/timestamp';
 import type { ArchiveEntry } from './archiveEntry';
 
 /** An archive entry with its links to the other seals of the same intervention. */
@@ -26,8 +27,7 @@ function findOriginId(entry: ArchiveEntry, entriesByToken: EntriesByToken): stri
 
 function compareNewestFirst(first: ArchiveItem, second: ArchiveItem): number {
   return (
-    Date.parse(second.listedAt) - Date.parse(first.listedAt) ||
-    Date.parse(second.sealedAt) - Date.parse(first.sealedAt)
+    compareTimestamps(second.listedAt, first.listedAt) || compareTimestamps(second.sealedAt, first.sealedAt)
   );
 }
 

@@ -30,7 +30,7 @@ function splitTokens(text: string): string[] {
 }
 
 /** A lone `0` is the start of a day or a month that is still being typed. */
-function readPart(digits: string | undefined): number | undefined {
+function readDayOrMonth(digits: string | undefined): number | undefined {
   return Number(digits) || undefined;
 }
 
@@ -40,11 +40,12 @@ function readYear(digits: string | undefined): string | undefined {
 }
 
 function readNumericDate([first = '', second, third]: string[]): DateQuery {
-  if (first.length > 2) return { yearPrefix: first, month: readPart(second), day: readPart(third) };
+  if (first.length > 2)
+    return { yearPrefix: first, month: readDayOrMonth(second), day: readDayOrMonth(third) };
   if (third === undefined && Number(second) > MONTH_COUNT) {
-    return { month: readPart(first), yearPrefix: readYear(second) };
+    return { month: readDayOrMonth(first), yearPrefix: readYear(second) };
   }
-  return { day: readPart(first), month: readPart(second), yearPrefix: readYear(third) };
+  return { day: readDayOrMonth(first), month: readDayOrMonth(second), yearPrefix: readYear(third) };
 }
 
 /** Reads `tokens[monthIndex]` as a month name. The last number after it is the year; another is the day. */
@@ -53,7 +54,7 @@ function readNamedMonthQuery(tokens: string[], monthIndex: number, month: number
   const numbers = otherTokens.filter(isNumber);
   const year = tokens.slice(monthIndex).some(isNumber) ? numbers.pop() : undefined;
   const words = otherTokens.filter((token) => !isNumber(token));
-  return { words, month, day: readPart(numbers[0]), yearPrefix: readYear(year) };
+  return { words, month, day: readDayOrMonth(numbers[0]), yearPrefix: readYear(year) };
 }
 
 /** Returns every reading of `text`: `avril` is a month, and a surname too. */

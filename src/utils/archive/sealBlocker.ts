@@ -1,3 +1,4 @@
+import { expectsDeathTime } from '../dossier/examination';
 import type { DraftDossier, DraftRecord } from '../dossier/schema';
 import type { Nurse } from '../nurse/schema';
 import type { SealContent } from '../seal/v1/content';
@@ -35,12 +36,13 @@ export function listSealWarnings(
   { dossierId, dossier, supersededToken }: SealContent,
   items: readonly ArchiveItem[],
 ): SealWarning[] {
-  const { outcome, deathTime, deathTimePrecision } = dossier;
+  const { outcome, deathTime } = dossier;
   const originalSummary = items.find((item) => item.verifyToken === supersededToken)?.summary;
-  const expectsDeathTime = deathTimePrecision === 'actual' || deathTimePrecision === 'estimated';
+
   const warnings: SealWarning[] = [];
   if (originalSummary && originalSummary.outcome !== outcome) warnings.push('outcomeChanged');
   if (isSealedElsewhere({ ...dossier, id: dossierId }, items)) warnings.push('sealedElsewhere');
-  if (outcome === 'certified' && expectsDeathTime && deathTime === null) warnings.push('deathTimeMissing');
+  if (outcome === 'certified' && expectsDeathTime(dossier) && deathTime === null)
+    warnings.push('deathTimeMissing');
   return warnings;
 }

@@ -1,4 +1,5 @@
 import type { AuditEvent } from '../dossier/schema';
+import { compareTimestamps } from '../format/timestamp';
 import type { DossierEvent } from '../seal/v1/dossier';
 
 export interface TimelineEvent extends Omit<DossierEvent, 'eventType'> {
@@ -13,6 +14,6 @@ export function buildTimeline(
 ): TimelineEvent[] {
   const laterEvents = auditEvents
     .map(({ eventType, occurredAt }) => ({ eventType, occurredAt, detail: null }))
-    .sort((a, b) => Date.parse(a.occurredAt) - Date.parse(b.occurredAt));
+    .sort((first, second) => compareTimestamps(first.occurredAt, second.occurredAt));
   return [...events, { eventType: 'sealed', occurredAt: sealedAt, detail: null }, ...laterEvents];
 }

@@ -2,11 +2,11 @@ import { buildEntry, buildToken, CORRECTED_AT } from '../../../test/builders/arc
 import { buildDossierId } from '../../../test/support/testDevice';
 import type { ArchiveEntry } from './archiveEntry';
 import { linkArchiveEntries } from './archiveItems';
-import { filterByWeek, getIsoWeek, listCertifications } from './weeklyDeclaration';
+import { filterCertificationsByWeek, getIsoWeek, listCertifications } from './weeklyDeclaration';
 
 function listDeclaredIds(entries: ArchiveEntry[], isoDate = '2027-01-10') {
   const certifications = listCertifications(linkArchiveEntries(entries));
-  return filterByWeek(certifications, getIsoWeek(isoDate)).map(({ dossierId }) => dossierId);
+  return filterCertificationsByWeek(certifications, getIsoWeek(isoDate)).map(({ dossierId }) => dossierId);
 }
 
 test('puts 1 January 2027 in week 53 of 2026', () => {

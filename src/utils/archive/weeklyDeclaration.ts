@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { getIsoDate } from '../format/timestamp';
+import { compareTimestamps, getIsoDate } from '../format/timestamp';
 import type { ArchiveItem } from './archiveItems';
 
 const ISO_DATE_FORMAT = 'YYYY-MM-DD';
@@ -39,19 +39,21 @@ export function getIsoWeek(isoDate: string, weekOffset = 0): IsoWeek {
  */
 export function listCertifications(items: readonly ArchiveItem[]): DeclaredCertification[] {
   const certificationsByOrigin = new Map<string, DeclaredCertification>();
-  const itemsInSealOrder = [...items].sort((a, b) => Date.parse(a.sealedAt) - Date.parse(b.sealedAt));
+  const itemsInSealOrder = [...items].sort((first, second) =>
+    compareTimestamps(first.sealedAt, second.sealedAt),
+  );
   for (const { dossierId, originId, correctionId, summary } of itemsInSealOrder) {
     if (correctionId !== null || !summary?.certDeclAt) continue;
     const { certDeclAt, cityName } = summary;
     certificationsByOrigin.set(originId, { dossierId, certDeclAt, cityName });
   }
-  return [...certificationsByOrigin.values()].sort(
-    (a, b) => Date.parse(a.certDeclAt) - Date.parse(b.certDeclAt),
+  return [...certificationsByOrigin.values()].sort((first, second) =>
+    compareTimestamps(first.certDeclAt, second.certDeclAt),
   );
 }
 
 /** Keeps the certifications declared during `week`, by their local date at capture. */
-export function filterByWeek(
+export function filterCertificationsByWeek(
   certifications: DeclaredCertification[],
   week: IsoWeek,
 ): DeclaredCertification[] {

@@ -4,7 +4,13 @@ import { FACTS_LAYOUT } from './fitFacts';
 
 export type AttestationFonts = Awaited<ReturnType<Printer['loadFonts']>>;
 
-const { text: INK, muted: MUTED, primary: PRIMARY, seal: SEAL, divider: RULE } = LIGHT_COLORS;
+const {
+  text: TEXT_COLOR,
+  muted: MUTED_COLOR,
+  primary: PRIMARY_COLOR,
+  seal: SEAL_COLOR,
+  divider: DIVIDER_COLOR,
+} = LIGHT_COLORS;
 
 function buildFontFace(family: string, weight: number, base64Font: string): string {
   const source = `url(data:font/ttf;base64,${base64Font}) format('truetype')`;
@@ -28,27 +34,27 @@ html { -webkit-text-size-adjust: none; text-size-adjust: none; }
 body {
   width: 595pt; height: 830pt; padding: 38pt 50pt 24pt; overflow: hidden;
   display: flex; flex-direction: column;
-  color: ${INK}; font: 400 ${fontSizePt}pt/1.35 AttestationSans, AttestationSerif, sans-serif;
+  color: ${TEXT_COLOR}; font: 400 ${fontSizePt}pt/1.35 AttestationSans, AttestationSerif, sans-serif;
   font-variant-ligatures: none;
 }
 body > * { flex: none; width: ${widthPt}pt; }
 strong { font-weight: 600; }
 h1, h2, .brand, .name { font-family: AttestationSerif, serif; font-weight: 600; }
 h1 { margin-top: 12pt; font-size: 25pt; line-height: 1.2; }
-h2 { color: ${PRIMARY}; font-size: 12pt; }
-.muted { color: ${MUTED}; font-size: 9.5pt; }
+h2 { color: ${PRIMARY_COLOR}; font-size: 12pt; }
+.muted { color: ${MUTED_COLOR}; font-size: 9.5pt; }
 header { display: flex; justify-content: space-between; align-items: baseline; }
-.brand { color: ${PRIMARY}; font-size: 14pt; }
+.brand { color: ${PRIMARY_COLOR}; font-size: 14pt; }
 .legal-notice { margin-top: 3pt; white-space: pre-line; }
-.correction, .prosthesis { margin-top: 8pt; padding-left: 8pt; border-left: 2pt solid ${SEAL}; }
+.correction, .prosthesis { margin-top: 8pt; padding-left: 8pt; border-left: 2pt solid ${SEAL_COLOR}; }
 .correction { font-size: 9.5pt; }
 
 .scaled { overflow: hidden; contain: strict; }
 .scaled > div { transform-origin: 0 0; }
 .facts { line-height: ${lineHeightPt}pt; }
 .heading { display: flex; align-items: flex-end; height: ${headingHeightPt}pt; padding-bottom: 4pt; }
-.row, .calls { display: flex; padding: ${rowPaddingPt}pt 0; border-top: ${rowBorderPt}pt solid ${RULE}; }
-.row dt { flex: none; width: ${labelWidthPt}pt; color: ${MUTED}; }
+.row, .calls { display: flex; padding: ${rowPaddingPt}pt 0; border-top: ${rowBorderPt}pt solid ${DIVIDER_COLOR}; }
+.row dt { flex: none; width: ${labelWidthPt}pt; color: ${MUTED_COLOR}; }
 .row dd { flex: 1; min-width: 0; overflow-wrap: break-word; }
 .calls { flex-wrap: wrap; list-style: none; }
 .calls li { width: ${callWidthPt}pt; white-space: nowrap; }
@@ -59,12 +65,12 @@ header { display: flex; justify-content: space-between; align-items: baseline; }
 
 .signature {
   display: flex; justify-content: space-between; align-items: center;
-  margin-top: auto; padding: 10pt 14pt; border: 0.75pt solid ${SEAL}; border-radius: 8pt;
+  margin-top: auto; padding: 10pt 14pt; border: 0.75pt solid ${SEAL_COLOR}; border-radius: 8pt;
 }
-.signature h2 { color: ${SEAL}; }
+.signature h2 { color: ${SEAL_COLOR}; }
 .signature .muted { margin-top: 4pt; }
-.signature svg { flex: none; width: 171pt; height: 76pt; fill: ${PRIMARY}; }
-.fingerprint { color: ${SEAL}; font-size: 9.5pt; font-weight: 600; font-variant-numeric: tabular-nums; white-space: pre-line; }
+.signature svg { flex: none; width: 171pt; height: 76pt; fill: ${PRIMARY_COLOR}; }
+.fingerprint { color: ${SEAL_COLOR}; font-size: 9.5pt; font-weight: 600; font-variant-numeric: tabular-nums; white-space: pre-line; }
 
 footer { display: flex; align-items: center; margin-top: 12pt; }
 footer svg { flex: none; width: 76pt; height: 76pt; margin: 0 16pt 0 1pt; }

@@ -1,3 +1,4 @@
+import { compareTimestamps } from '../format/timestamp';
 import { MAX_CALL_COUNT } from '../limits';
 import type { CallLog, DossierData } from '../seal/v1/dossier';
 import { appendEvent } from './events';
@@ -30,9 +31,7 @@ export function saveCall(dossier: DraftDossier, callLog: CallLog, now: string): 
   const unsortedCalls = storedCall
     ? dossier.callLogs.map((call) => (call === storedCall ? callLog : call))
     : [...dossier.callLogs, callLog];
-  const callLogs = unsortedCalls.sort(
-    (first, second) => Date.parse(first.calledAt) - Date.parse(second.calledAt),
-  );
+  const callLogs = unsortedCalls.sort((first, second) => compareTimestamps(first.calledAt, second.calledAt));
   if (storedCall?.callRecipient === callLog.callRecipient) return { ...dossier, callLogs };
   // Events name the recipient, so a change of recipient is recorded as a removal and a new call.
   return appendEvent(

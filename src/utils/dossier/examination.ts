@@ -47,8 +47,11 @@ export function setDeathTimePrecision(
   return { ...dossier, deathTimePrecision, deathTime };
 }
 
-/** Stores a time of death only when it is qualified as actual or estimated. */
+/** True when the precision is actual or estimated, the two that come with a time of death. */
+export function expectsDeathTime({ deathTimePrecision }: DossierData): boolean {
+  return deathTimePrecision === 'actual' || deathTimePrecision === 'estimated';
+}
+
 export function setDeathTime(dossier: DraftDossier, deathTime: string | null): DraftDossier {
-  const isQualified = dossier.deathTimePrecision === 'actual' || dossier.deathTimePrecision === 'estimated';
-  return isQualified ? { ...dossier, deathTime } : dossier;
+  return expectsDeathTime(dossier) ? { ...dossier, deathTime } : dossier;
 }

@@ -8,7 +8,7 @@ function collapseSpaces(text: string): string {
   return text.normalize('NFC').trim().replace(/\s+/g, ' ');
 }
 
-function capitalizeWord(word: string): string {
+export function capitalizeWord(word: string): string {
   return word.charAt(0).toUpperCase() + word.slice(1);
 }
 

@@ -15,6 +15,11 @@ export function normalizeSearchText(text: string): string {
     .trim();
 }
 
+/** A key that is equal for two spellings of a name that differ in case, accents, punctuation or spaces. */
+export function buildNameKey(name: string): string {
+  return normalizeSearchText(name).replaceAll(' ', '');
+}
+
 /** Removes the spaces, dots and dashes that group the characters of a typed or pasted number. */
 export function removeSeparators(text: string): string {
   return text.normalize('NFKC').replace(/[\s.\p{Pd}\p{Cf}]/gu, '');

@@ -19,3 +19,8 @@ export function formatTimeOfDay(isoTimestamp: string): string {
 export function getIsoDate(isoTimestamp: string): string {
   return isoTimestamp.slice(0, 10);
 }
+
+/** Orders timestamps by instant, earliest first, whatever their offsets. */
+export function compareTimestamps(first: string, second: string): number {
+  return Date.parse(first) - Date.parse(second);
+}

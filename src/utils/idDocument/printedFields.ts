@@ -18,8 +18,8 @@ const LABELS: Record<keyof PrintedFields, RegExp> = {
 };
 const OTHER_LABEL =
   /^(sexe|nationalit[eé]|date d|n[eé]\(e\)|taille|signature|domicile|adresse|r[eé]publique|carte nationale|passeport|titre de s)/i;
-const NAME = /^\p{L}[\p{L} ,'-]{0,99}$/u;
-const PLACE = /^\p{L}[\p{L}\d ,.'()-]{0,99}$/u;
+const NAME_PATTERN = /^\p{L}[\p{L} ,'-]{0,99}$/u;
+const CITY_PATTERN = /^\p{L}[\p{L}\d ,.'()-]{0,99}$/u;
 const DEPARTMENT_SUFFIX = / *\( *\d[\dAB]{1,2} *\)$/;
 
 function isLabel(line: string): boolean {
@@ -27,7 +27,7 @@ function isLabel(line: string): boolean {
 }
 
 /** The value follows its label on the same line, or fills the next line. */
-function readValue(lines: string[], label: RegExp, valuePattern: RegExp): string | null {
+function readLabelledValue(lines: string[], label: RegExp, valuePattern: RegExp): string | null {
   const index = lines.findIndex((line) => label.test(line));
   if (index === -1) return null;
   const value = lines[index]?.replace(label, '') || (lines[index + 1] ?? '');
@@ -43,9 +43,11 @@ export function readPrintedFields(recognizedText: string): PrintedFields {
     .map((line) => line.replace(/\s+/g, ' ').trim())
     .filter((line) => line !== '');
   return {
-    surname: readValue(lines, LABELS.surname, NAME),
-    usageName: readValue(lines, LABELS.usageName, NAME),
-    firstNames: readValue(lines, LABELS.firstNames, NAME)?.replace(/ ?, ?/g, ' ').trim() ?? null,
-    birthCity: readValue(lines, LABELS.birthCity, PLACE)?.replace(DEPARTMENT_SUFFIX, '') ?? null,
+    surname: readLabelledValue(lines, LABELS.surname, NAME_PATTERN),
+    usageName: readLabelledValue(lines, LABELS.usageName, NAME_PATTERN),
+    firstNames:
+      readLabelledValue(lines, LABELS.firstNames, NAME_PATTERN)?.replace(/ ?, ?/g, ' ').trim() ?? null,
+    birthCity:
+      readLabelledValue(lines, LABELS.birthCity, CITY_PATTERN)?.replace(DEPARTMENT_SUFFIX, '') ?? null,
   };
 }

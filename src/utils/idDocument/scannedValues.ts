@@ -64,31 +64,31 @@ export function applyScannedValues(
   scannedValues: ScannedValues,
   acceptedFields: ScannedField[],
 ): DraftRecord {
-  function getAccepted<Field extends ScannedField>(field: Field): ScannedValues[Field] | null {
+  function getAcceptedValue<Field extends ScannedField>(field: Field): ScannedValues[Field] | null {
     return acceptedFields.includes(field) ? scannedValues[field] : null;
   }
 
   const { dossier, deviceSecret } = record;
   const { deceased } = dossier;
-  const birthCity = getAccepted('birthCity');
+  const birthCity = getAcceptedValue('birthCity');
   return {
     ...record,
     dossier: {
       ...dossier,
       deceased: {
         ...deceased,
-        surname: getAccepted('surname') ?? deceased.surname,
-        usageName: getAccepted('usageName') ?? deceased.usageName,
-        firstNames: getAccepted('firstNames') ?? deceased.firstNames,
-        birthDate: getAccepted('birthDate') ?? deceased.birthDate,
-        sex: getAccepted('sex') ?? deceased.sex,
+        surname: getAcceptedValue('surname') ?? deceased.surname,
+        usageName: getAcceptedValue('usageName') ?? deceased.usageName,
+        firstNames: getAcceptedValue('firstNames') ?? deceased.firstNames,
+        birthDate: getAcceptedValue('birthDate') ?? deceased.birthDate,
+        sex: getAcceptedValue('sex') ?? deceased.sex,
         birthCity: birthCity === null ? deceased.birthCity : resolveBirthCity(birthCity),
       },
     },
     deviceSecret: {
       ...deviceSecret,
-      idDocLabel: getAccepted('idDocLabel') ?? deviceSecret.idDocLabel,
-      idNumber: getAccepted('idNumber') ?? deviceSecret.idNumber,
+      idDocLabel: getAcceptedValue('idDocLabel') ?? deviceSecret.idDocLabel,
+      idNumber: getAcceptedValue('idNumber') ?? deviceSecret.idNumber,
     },
   };
 }

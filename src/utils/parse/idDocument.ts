@@ -1,4 +1,4 @@
-import { normalizeSearchText } from '../format/normalizeText';
+import { buildNameKey } from '../format/normalizeText';
 import { resolveBirthDate } from '../idDocument/birthCentury';
 import { type PrintedFields, readPrintedFields } from '../idDocument/printedFields';
 import { type IdDocumentType, readZoneFields, type ZoneFields } from '../idDocument/zoneFields';
@@ -23,15 +23,11 @@ const NO_PRINTED_FIELDS: PrintedFields = {
   birthCity: null,
 };
 
-function getLetters(name: string): string {
-  return normalizeSearchText(name).replace(/ /g, '');
-}
-
 /** The zone drops accents and punctuation, and can cut a name or omit the last first names. */
 function isSameName(printedName: string | null, zoneName: string | null, canBeLonger: boolean): boolean {
   if (printedName === null || zoneName === null) return true;
-  const [printedLetters, zoneLetters] = [getLetters(printedName), getLetters(zoneName)];
-  return canBeLonger ? printedLetters.startsWith(zoneLetters) : printedLetters === zoneLetters;
+  const [printedKey, zoneKey] = [buildNameKey(printedName), buildNameKey(zoneName)];
+  return canBeLonger ? printedKey.startsWith(zoneKey) : printedKey === zoneKey;
 }
 
 /** The printed date has its century: a child's card must not be read as a centenarian's. */

@@ -1,5 +1,6 @@
 import moment from 'moment';
 
+import { compareTimestamps } from '../format/timestamp';
 import { serializeCanonicalJson } from '../seal/canonicalJson';
 
 interface Versioned {
@@ -7,7 +8,7 @@ interface Versioned {
 }
 
 export function isLater(timestamp: string, otherTimestamp: string): boolean {
-  return Date.parse(timestamp) > Date.parse(otherTimestamp);
+  return compareTimestamps(timestamp, otherTimestamp) > 0;
 }
 
 /** Returns `timestamp`, or `minimum` when the clock has been set back. */
