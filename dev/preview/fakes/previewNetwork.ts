@@ -3,10 +3,6 @@ import { createFakeNetwork } from '../../../test/fakes/device/fakeSystem';
 import { EMULATOR_PORTS } from '../../emulators/config';
 import { getDeviceSettings, subscribeToDeviceSettings } from '../deviceSettings';
 
-function isConnected(): boolean {
-  return navigator.onLine && !getDeviceSettings().isOffline;
-}
-
 /** The browser's own offline mode would also cut the bundler and the printer, which a phone has on board. */
 function failEmulatorRequestsWhileOffline(): void {
   const browserFetch = window.fetch;
@@ -19,17 +15,16 @@ function failEmulatorRequestsWhileOffline(): void {
   };
 }
 
+/** Ignores `navigator.onLine`: a computer without a network still reaches the emulators. */
 export function createPreviewNetwork(): NetworkService {
   failEmulatorRequestsWhileOffline();
   const network = createFakeNetwork();
-  let wasConnected = isConnected();
-  const reportChange = (): void => {
-    if (isConnected() === wasConnected) return;
-    wasConnected = isConnected();
-    network.setConnected(wasConnected);
-  };
-  subscribeToDeviceSettings(reportChange);
-  window.addEventListener('online', reportChange);
-  window.addEventListener('offline', reportChange);
+  let wasOffline = getDeviceSettings().isOffline;
+  subscribeToDeviceSettings(({ isOffline }) => {
+    if (isOffline !== wasOffline) network.setConnected(!isOffline);
+    wasOffline = isOffline;
+  });
+  window.addEventListener('online', () => network.setConnected(!wasOffline));
+  window.addEventListener('offline', () => network.setConnected(false));
   return network;
 }
