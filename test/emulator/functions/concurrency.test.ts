@@ -1,5 +1,5 @@
 import { adminFirestore } from '../../../dev/emulators/admin';
-import { createSignedInAccount } from '../../support/server/callFunction';
+import { createSignedInAccount, getFunctionUrl } from '../../support/server/callFunction';
 import { buildOwnSeal, callPublishSeal, fetchSealAnswer } from '../../support/server/publishSeals';
 
 /** The emulator starts one Node process per concurrent request, which dominates these tests. */
@@ -14,7 +14,9 @@ test(
     const outcomes = await Promise.all(
       seals.map(async (seal) => {
         const { result, error } = await callPublishSeal(nurse, seal);
-        return { ...result, error, status: (await fetchSealAnswer(seal.url)).status };
+        // Not through the Hosting emulator, whose 60 s timeout is too short to start 50 workers on two cores.
+        const { status } = await fetchSealAnswer(`${getFunctionUrl('verifySeal')}/v/${seal.verifyToken}`);
+        return { ...result, error, status };
       }),
     );
 
