@@ -2,9 +2,9 @@ import type { Services } from '../../src/services/types';
 import type { Credentials } from '../emulators/createEmulatorAccount';
 import { type DeviceSeed, seedDevice } from '../seed/seedDevice';
 import { type DeviceSettings, updateDeviceSettings } from './deviceSettings';
-import { outputLog } from './fakes/previewOutputs';
+import { openedUrls } from './fakes/previewOutputs';
 
-/** The state that a test wants the phone in before the app starts. */
+/** The state of the phone that a test sets before the app starts. */
 export interface PreviewSetup {
   settings: Partial<DeviceSettings>;
   signIn?: { credentials: Credentials; seed: DeviceSeed };
@@ -13,14 +13,14 @@ export interface PreviewSetup {
 declare global {
   interface Window {
     /** For tests and the browser console. */
-    egard: { updateDeviceSettings: typeof updateDeviceSettings; outputLog: typeof outputLog };
+    egard: { updateDeviceSettings: typeof updateDeviceSettings; openedUrls: string[] };
     /** Defined by the test runner. Returns null after a reload. */
     takePreviewSetup?(): Promise<PreviewSetup | null>;
   }
 }
 
 export async function installPreviewControls(services: Services): Promise<void> {
-  window.egard = { updateDeviceSettings, outputLog };
+  window.egard = { updateDeviceSettings, openedUrls };
   const setup = await window.takePreviewSetup?.();
   if (!setup) return;
   const { settings, signIn } = setup;

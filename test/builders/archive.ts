@@ -3,8 +3,7 @@ import { createCorrectionDraft } from '../../src/utils/archive/correction';
 import type { DraftDossier } from '../../src/utils/dossier/schema';
 import { checkSeal, type Seal } from '../../src/utils/seal/seal';
 import type { SealContent } from '../../src/utils/seal/v1/content';
-import { buildDossierId } from '../support/testDevice';
-import { DEVICE_ID, SEALED_AT } from './dossiers';
+import { buildDossierId, DEVICE_ID, SEALED_AT } from './dossiers';
 
 export const CORRECTED_AT = '2027-01-11T09:00:00+01:00';
 

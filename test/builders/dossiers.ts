@@ -1,5 +1,5 @@
 import { createDeviceSecret, createDraft } from '../../src/utils/dossier/createDraft';
-import type { DeviceSecret, DraftDossier, DraftRecord } from '../../src/utils/dossier/schema';
+import type { DeviceSecret, Dictation, DraftDossier, DraftRecord } from '../../src/utils/dossier/schema';
 import type { Nurse } from '../../src/utils/nurse/schema';
 import { freezeDossier, type FrozenDossier } from '../../src/utils/seal/freezeDossier';
 import { createSeal, type Seal } from '../../src/utils/seal/seal';
@@ -8,8 +8,13 @@ import { type CallLog, CONDITION_KEYS, type Deceased } from '../../src/utils/sea
 export const AUTH_UID = 'nurse-1';
 export const DEVICE_ID = '00000000-0000-4000-8000-00000000d001';
 export const DOSSIER_ID = '00000000-0000-4000-8000-000000000001';
+export const DICTATION_ID = '00000000-0000-4000-8000-00000000a001';
 export const SEALED_AT = '2027-01-10T03:21:00+01:00';
 const SAINT_FLOUR = { name: 'Saint-Flour', postcode: '15100', isListed: true };
+
+export function buildDossierId(index: number): string {
+  return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
+}
 
 /** A cursive loop of 300 points followed by an underline, the size of a real signature. */
 export function buildSignatureStrokes(): string[] {
@@ -149,6 +154,16 @@ export function buildDeviceSecret(overrides: Partial<DeviceSecret> = {}): Device
   return { ...createDeviceSecret('ab'.repeat(32)), ...overrides };
 }
 
+export function buildDictation(status: Dictation['status']): Dictation {
+  return {
+    id: DICTATION_ID,
+    recordedAt: '2027-01-10T02:45:00+01:00',
+    durationMs: 42_000,
+    failureCount: 0,
+    status,
+  };
+}
+
 export function buildDraftRecord(dossier = buildDraft(), deviceSecret = buildDeviceSecret()): DraftRecord {
   return { dossier, deviceSecret, dictations: [] };
 }
@@ -164,4 +179,9 @@ export function buildFrozenDossier(dossier = buildCertifiedDraft(), nurse = buil
 
 export function buildSeal(dossier = buildCertifiedDraft(), nurse = buildNurse(), sealedAt = SEALED_AT): Seal {
   return createSeal(buildFrozenDossier(dossier, nurse), sealedAt);
+}
+
+/** Changes the surname in the content, and leaves the fingerprints and the token as they are. */
+export function alterSeal(seal: Seal): Seal {
+  return { ...seal, sealedContent: seal.sealedContent.replace('Delorme', 'Dupont') };
 }

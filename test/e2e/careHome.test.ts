@@ -1,3 +1,4 @@
+import { getTextField, selectOption } from './pages/controls';
 import {
   acknowledgeRespect,
   arriveOnSite,
@@ -6,15 +7,12 @@ import {
   createDossier,
   declareCertificate,
   enterTime,
-  getTextField,
   openDraft,
   passScopeCheck,
   pickCommune,
-  sealDossier,
-  selectOption,
   selectOutcome,
 } from './pages/dossierPage';
-import { shareAttestation } from './pages/sealPage';
+import { sealDossier, shareAttestation } from './pages/sealPage';
 import { waitUntilSynced } from './pages/syncPage';
 import { waitForStatus } from './pages/verificationPage';
 import { openPage } from './support/browser';

@@ -4,9 +4,15 @@ import { adminFirestore } from '../../dev/emulators/admin';
 import { VERIFICATION_BASE_URL } from '../../dev/emulators/config';
 import { computeFingerprint } from '../../src/utils/seal/fingerprint';
 import { createAccount } from '../support/accounts';
-import { drawSignature, fillIdentity, getButton, signInWithPassword } from './pages/accountPage';
-import { completeCertification, sealDossier } from './pages/dossierPage';
-import { closeScreen, readFingerprint, shareAttestation, waitForPublicationState } from './pages/sealPage';
+import { completeProfileSetup, signInWithPassword } from './pages/accountPage';
+import { completeCertification } from './pages/dossierPage';
+import {
+  closeScreen,
+  readFingerprint,
+  sealDossier,
+  shareAttestation,
+  waitForPublicationState,
+} from './pages/sealPage';
 import { waitUntilSynced } from './pages/syncPage';
 import { waitForStatus } from './pages/verificationPage';
 import { openPage } from './support/browser';
@@ -17,10 +23,7 @@ const JOURNEY_TIMEOUT_MS = 300_000;
 
 async function signInAsNewNurse(page: Page): Promise<void> {
   await signInWithPassword(page, await createAccount());
-  await fillIdentity(page);
-  await getButton(page, 'Continuer').click();
-  await drawSignature(page);
-  await getButton(page, 'Terminer').click();
+  await completeProfileSetup(page);
   await waitUntilSynced(page);
 }
 

@@ -1,7 +1,7 @@
 import { buildCertifiedDraft, buildDeceased } from '../builders/dossiers';
 import { issueCorrection, openArchiveDetail, openArchives } from './pages/archivePage';
-import { getTextField, requestSeal, sealDossier } from './pages/dossierPage';
-import { shareAttestation, waitForPublicationState } from './pages/sealPage';
+import { getButton, getTextField } from './pages/controls';
+import { requestSeal, sealDossier, shareAttestation, waitForPublicationState } from './pages/sealPage';
 import { checkPaper, waitForStatus } from './pages/verificationPage';
 import { openPage } from './support/browser';
 import { openApp } from './support/openApp';
@@ -17,7 +17,7 @@ test('corrects a misspelt surname offline, then supersedes the original on its v
 
   await app.setTime('2027-01-11T09:00:00+01:00');
   await issueCorrection(page, 'Nom mal orthographié');
-  await page.getByRole('button', { name: 'Modifier, Nom et prénoms' }).click();
+  await getButton(page, 'Modifier, Nom et prénoms').click();
   await getTextField(page, 'Nom de naissance').fill('Delorme');
   await page.getByRole('button', { name: /récapitulatif/i }).click();
   await sealDossier(page);

@@ -7,14 +7,9 @@ import type { Page } from 'playwright-core';
 import { adminFirestore } from '../../dev/emulators/admin';
 import { buildCertifiedDraft, buildDeviceSecret, buildDraftRecord } from '../builders/dossiers';
 import { waitUntil } from '../support/waitUntil';
-import {
-  completeCertification,
-  fillDeceased,
-  getTextField,
-  openDraft,
-  sealDossier,
-} from './pages/dossierPage';
-import { closeScreen, shareAttestation, waitForPublicationState } from './pages/sealPage';
+import { getTextField } from './pages/controls';
+import { completeCertification, fillDeceased, openDraft } from './pages/dossierPage';
+import { closeScreen, sealDossier, shareAttestation, waitForPublicationState } from './pages/sealPage';
 import { getSyncBadge, waitUntilSynced } from './pages/syncPage';
 import { openApp } from './support/openApp';
 

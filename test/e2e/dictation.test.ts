@@ -1,9 +1,9 @@
 import { buildPreparedDraft } from '../builders/dossiers';
 import { FAKE_TRANSCRIPT } from '../fakes/speechProviderServer';
 import { waitUntil } from '../support/waitUntil';
-import { getButton } from './pages/accountPage';
+import { getButton, getTextField, getVisibleText } from './pages/controls';
 import { discardDictation, recordDictation } from './pages/dictationPage';
-import { getTextField, getVisibleText, openDraft } from './pages/dossierPage';
+import { openDraft } from './pages/dossierPage';
 import { openApp } from './support/openApp';
 
 const DRAFT = buildPreparedDraft({ phase: 'preparation', contextText: 'Texte tapé.' });

@@ -1,6 +1,7 @@
 import { buildCertifiedDraft } from '../builders/dossiers';
-import { getButton } from './pages/accountPage';
-import { openDraft, requestSeal } from './pages/dossierPage';
+import { getButton } from './pages/controls';
+import { openDraft } from './pages/dossierPage';
+import { requestSeal } from './pages/sealPage';
 import { openApp } from './support/openApp';
 
 test('a double tap on Continue does not skip the next step', async () => {

@@ -8,8 +8,8 @@ import {
 import { decryptAllFiles } from '../builders/exports';
 import { nodeKeyDerivation } from '../fakes/device/nodeKeyDerivation';
 import { waitUntil } from '../support/waitUntil';
-import { getButton, waitForHeading } from './pages/accountPage';
 import { openArchiveDetail, openArchives } from './pages/archivePage';
+import { getButton, waitForHeading } from './pages/controls';
 import {
   openExport,
   openImport,

@@ -1,7 +1,8 @@
 import { adminFirestore } from '../../dev/emulators/admin';
 import { buildExaminedDraft } from '../builders/dossiers';
 import { waitUntil } from '../support/waitUntil';
-import { getTextField, openDraft } from './pages/dossierPage';
+import { getTextField } from './pages/controls';
+import { openDraft } from './pages/dossierPage';
 import { acceptScan, openIdScan, showSpecimen } from './pages/idScanPage';
 import { openApp, type SignedInApp } from './support/openApp';
 

@@ -2,7 +2,7 @@ import { adminFirestore } from '../../dev/emulators/admin';
 import { sealContentSchema } from '../../src/utils/seal/v1/content';
 import type { DossierData } from '../../src/utils/seal/v1/dossier';
 import { buildCertifiedDraft, buildExaminedDraft } from '../builders/dossiers';
-import { getButton, waitForHeading } from './pages/accountPage';
+import { getButton, waitForHeading } from './pages/controls';
 import {
   answerCondition,
   arriveOnSite,
@@ -14,11 +14,10 @@ import {
   logCall,
   openDraft,
   recordObstacle,
-  sealDossier,
   selectMenuItem,
   selectOutcome,
 } from './pages/dossierPage';
-import { shareAttestation, waitForPublicationState } from './pages/sealPage';
+import { sealDossier, shareAttestation, waitForPublicationState } from './pages/sealPage';
 import { openApp, type SignedInApp } from './support/openApp';
 import { readPdf } from './support/pdf';
 

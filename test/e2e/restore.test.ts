@@ -5,10 +5,11 @@ import {
   buildPreparedDraft,
   buildRefusedDraft,
 } from '../builders/dossiers';
-import { getButton, openProfile, signInWithPassword } from './pages/accountPage';
+import { openProfile, signInWithPassword } from './pages/accountPage';
 import { getArchiveRow, openArchiveDetail, openArchives } from './pages/archivePage';
-import { getVisibleText, openDraft, sealDossier } from './pages/dossierPage';
-import { closeScreen, readFingerprint, shareAttestation } from './pages/sealPage';
+import { getButton, getVisibleText } from './pages/controls';
+import { openDraft } from './pages/dossierPage';
+import { closeScreen, readFingerprint, sealDossier, shareAttestation } from './pages/sealPage';
 import { waitUntilSynced } from './pages/syncPage';
 import { openApp, openSignedOutApp } from './support/openApp';
 import { readPdf } from './support/pdf';

@@ -4,7 +4,8 @@ import { adminAuth, adminFirestore } from '../../dev/emulators/admin';
 import { buildNurse, buildPreparedDraft } from '../builders/dossiers';
 import { createAccount } from '../support/accounts';
 import { waitUntil } from '../support/waitUntil';
-import { getButton, signInWithPassword, signOut, waitForHeading } from './pages/accountPage';
+import { signInWithPassword, signOut } from './pages/accountPage';
+import { getButton, waitForHeading } from './pages/controls';
 import { openApp, type SignedInApp } from './support/openApp';
 
 const DRAFT_ROW = /12 rue des Lacs/;

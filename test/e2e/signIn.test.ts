@@ -4,16 +4,8 @@ import { adminAuth, adminFirestore } from '../../dev/emulators/admin';
 import { isSignatureDrawn } from '../../src/utils/signature/strokes';
 import { createAccount } from '../support/accounts';
 import { waitUntil } from '../support/waitUntil';
-import {
-  drawSignature,
-  fillIdentity,
-  getButton,
-  getField,
-  requestCode,
-  signInWithPassword,
-  submitCode,
-  waitForHeading,
-} from './pages/accountPage';
+import { completeProfileSetup, requestCode, signInWithPassword, submitCode } from './pages/accountPage';
+import { getButton, getField, waitForHeading } from './pages/controls';
 import { openSignedOutApp } from './support/openApp';
 
 test('a new nurse signs in with her password and sets up her profile', async () => {
@@ -21,10 +13,7 @@ test('a new nurse signs in with her password and sets up her profile', async () 
   const { page } = await openSignedOutApp();
 
   await signInWithPassword(page, account);
-  await fillIdentity(page);
-  await getButton(page, 'Continuer').click();
-  await drawSignature(page);
-  await getButton(page, 'Terminer').click();
+  await completeProfileSetup(page);
   await waitForHeading(page, 'Dossiers en cours');
 
   const profileReference = adminFirestore.doc(`nurses/${account.authUid}`);
@@ -51,7 +40,7 @@ test('an account that has no password sets one after an emailed code', async () 
   await adminFirestore.doc(`roles/${uid}`).set({ role: 'nurse' });
 
   const { page } = await openSignedOutApp();
-  const password = 'une phrase facile à retenir';
+  const password = randomUUID();
 
   await submitCode(page, await requestCode(page, email, /Mot de passe oublié/));
   await getField(page, 'Nouveau mot de passe').fill(password);

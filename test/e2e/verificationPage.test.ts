@@ -2,10 +2,10 @@ import { VERIFICATION_BASE_URL } from '../../dev/emulators/config';
 import { verification as englishStrings } from '../../src/locales/en/verification';
 import { attestation } from '../../src/locales/fr/attestation';
 import { verification } from '../../src/locales/fr/verification';
+import { buildCorrectionDraft } from '../builders/archive';
 import { createSignedInAccount, type SignedInAccount } from '../support/server/callFunction';
 import {
   alterStoredSurname,
-  buildCorrectionDraft,
   buildOwnSeal,
   callPublishSeal,
   type OwnSeal,

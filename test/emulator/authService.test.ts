@@ -53,7 +53,7 @@ test('the session that sets a password stays valid', async () => {
   const auth = createAuthService();
   await auth.signInWithPassword(email, password);
 
-  await auth.setPassword('a brand new password');
+  await auth.setPassword(randomUUID());
 
   expect(await auth.fetchHasRole(authUid)).toBe(true);
 });

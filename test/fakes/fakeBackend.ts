@@ -3,6 +3,7 @@ import type { AuditEvent, DraftDossier } from '../../src/utils/dossier/schema';
 import type { Nurse } from '../../src/utils/nurse/schema';
 import { checkSeal, type Seal } from '../../src/utils/seal/seal';
 import { type DeletionEvent, getDeletionEventId } from '../../src/utils/sync/deletionEvent';
+import { AUTH_UID } from '../builders/dossiers';
 
 export interface PublishedSeal {
   dossierId: string;
@@ -20,6 +21,8 @@ export interface FakeBackend extends Backend {
     events: Map<string, AuditEvent>;
     deletions: Map<string, DeletionEvent & { id: string }>;
   };
+  /** Stores a seal of `AUTH_UID` without checking it, as an administrator could. */
+  setSeal(dossierId: string, seal: Seal): void;
   setOnline(isOnline: boolean): void;
   /** Every account has the role until it is removed here. */
   setRole(authUid: string, hasRole: boolean): void;
@@ -92,6 +95,9 @@ export function createFakeBackend({ pageSize = 25 } = {}): FakeBackend {
 
   return {
     documents,
+    setSeal(dossierId, seal) {
+      documents.seals.set(dossierId, { dossierId, authUid: AUTH_UID, supersededToken: null, seal });
+    },
     setOnline(nextIsOnline) {
       isOnline = nextIsOnline;
     },

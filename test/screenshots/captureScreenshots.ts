@@ -6,14 +6,14 @@ import { runCommand } from '../../dev/stack/runCommand';
 import { addShutdownTask } from '../../dev/stack/shutdown';
 import { closeBrowser, closePages, listOpenPages } from '../e2e/support/browser';
 import { startTestStack } from '../support/startTestStack';
-import { type Camera, createCamera } from './camera';
+import { type ScreenshotWriter, createScreenshotWriter } from './screenshotWriter';
 
 const SCENARIO_DIRECTORY = path.join(__dirname, 'scenarios');
 
 interface Scenario {
   /** `<file>/<exported function>`. */
   name: string;
-  run(camera: Camera): Promise<void>;
+  run(writer: ScreenshotWriter): Promise<void>;
 }
 
 /** Every function that a file of `scenarios/` exports is a scenario. */
@@ -36,7 +36,7 @@ async function runScenario({ name, run }: Scenario, outputDirectory: string): Pr
   const problems: unknown[] = [];
   const addProblem = (problem: unknown): void => void problems.push(problem);
   try {
-    await run(createCamera(outputDirectory, addProblem));
+    await run(createScreenshotWriter(outputDirectory, addProblem));
   } catch (error) {
     addProblem(error);
     const failurePath = path.join(outputDirectory, `failure-${name.replace('/', '-')}.png`);

@@ -3,27 +3,14 @@ import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { act } from 'react';
 
+import type { Credentials } from '../../dev/emulators/createEmulatorAccount';
 import { LOCK_TIMEOUT_MS } from '../../src/utils/auth/appLock';
 import type { Point } from '../../src/utils/signature/strokes';
+import { fillField, pressButton, selectTab } from './controls';
 import type { FakeServices } from './createFakeServices';
+import { FAKE_ACCOUNT } from './renderApp';
 
-/** Steps of the sign-in and profile screens, for the screen tests. */
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
-export async function fillField(label: string, text: string): Promise<void> {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
-
-export async function submitPassword({
-  email,
-  password,
-}: {
-  email: string;
-  password: string;
-}): Promise<void> {
+export async function submitPassword({ email, password }: Credentials): Promise<void> {
   await fillField('Email address', email);
   await fillField('Password', password);
   await pressButton('Sign in');
@@ -35,7 +22,12 @@ export async function submitCode(code: string): Promise<void> {
 }
 
 export async function openProfile(): Promise<void> {
-  await userEvent.press(await screen.findByRole('tab', { name: 'Profile' }));
+  await selectTab('Profile');
+}
+
+export async function openIdentityForm(): Promise<void> {
+  await openProfile();
+  await pressButton(/Claire Bonnet/);
 }
 
 export async function confirmSignOut(): Promise<void> {
@@ -48,6 +40,12 @@ export async function signOut(): Promise<void> {
   await pressButton('Sign out');
   await confirmSignOut();
   await screen.findByLabelText('Email address');
+}
+
+/** Removes the role on the server, then triggers the check of a reconnection. */
+export async function revokeRole(services: FakeServices): Promise<void> {
+  services.auth.addAccount({ ...FAKE_ACCOUNT, hasRole: false });
+  await act(async () => services.network.setConnected(true));
 }
 
 /** Returns from a long stay in the background, and refuses the unlock prompt. */

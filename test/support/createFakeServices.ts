@@ -8,6 +8,8 @@ import { createFakeAuth, type FakeAuth } from '../fakes/fakeAuth';
 import { createFakeBackend, type FakeBackend } from '../fakes/fakeBackend';
 import { createFakeTranscription, type FakeTranscription } from '../fakes/fakeTranscription';
 
+export const FAKE_CONFIG = { verificationBaseUrl: 'https://verify.example.org', appVersion: '1.0.0' };
+
 export interface FakeServices extends FakeDeviceServices, Pick<Services, 'config'> {
   auth: FakeAuth;
   backend: FakeBackend;
@@ -18,7 +20,7 @@ export interface FakeServices extends FakeDeviceServices, Pick<Services, 'config
 export function createFakeServices(options: FakeDeviceOptions = {}): FakeServices {
   return {
     ...createFakeDeviceServices({ ...options, languageCode: options.languageCode ?? 'en' }),
-    config: { verificationBaseUrl: 'https://verify.example.org', appVersion: '1.0.0' },
+    config: FAKE_CONFIG,
     auth: createFakeAuth(),
     backend: createFakeBackend(),
     transcription: createFakeTranscription(),

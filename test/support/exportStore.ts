@@ -3,6 +3,7 @@ import { exportAccount, type ExportRequest, type ExportResult } from '../../src/
 import type { DeviceServices } from '../../src/services/device/types';
 import { buildNurse } from '../builders/dossiers';
 import { PASSPHRASE } from '../builders/exports';
+import { FAKE_CONFIG } from './createFakeServices';
 
 /** Exports everything in `store`, as the Export screen does. */
 export async function exportStore(
@@ -12,8 +13,7 @@ export async function exportStore(
 ): Promise<ExportResult> {
   await store.actions.loadArchive();
   const { nurse, drafts, archiveEntries } = store.getState();
-  const config = { verificationBaseUrl: 'https://verify.example.org', appVersion: '1.0.0' };
-  return exportAccount({ ...device, config }, store.actions, {
+  return exportAccount({ ...device, config: FAKE_CONFIG }, store.actions, {
     passphrase: PASSPHRASE,
     nurse: nurse ?? buildNurse(),
     drafts: Object.values(drafts),

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { act, configure, render, screen } from '@testing-library/react-native';
@@ -20,7 +21,7 @@ const START_UP_DELAY_MS = 60;
 export const FAKE_ACCOUNT = {
   authUid: AUTH_UID,
   email: 'claire.bonnet@example.org',
-  password: 'correct horse battery',
+  password: randomUUID(),
   hasRole: true,
 };
 
@@ -30,7 +31,6 @@ export interface RenderAppOptions {
   /** They keep their ids and belong to this device. */
   drafts?: (DraftDossier | DraftRecord)[];
   seals?: Seal[];
-  language?: 'en' | 'fr';
   /** False leaves the device as it is: at sign-in when new, or restarted when `services` is reused. */
   isSignedIn?: boolean;
   services?: FakeServices;
@@ -38,8 +38,8 @@ export interface RenderAppOptions {
 
 /** Renders the whole app on fake services, and waits for its first screen. */
 export async function renderApp(options: RenderAppOptions = {}): Promise<{ services: FakeServices }> {
-  const { nurse = buildNurse(), drafts = [], seals = [], language, isSignedIn = true } = options;
-  const services = options.services ?? createFakeServices({ languageCode: language });
+  const { nurse = buildNurse(), drafts = [], seals = [], isSignedIn = true } = options;
+  const services = options.services ?? createFakeServices();
   if (isSignedIn || options.services === undefined) services.auth.addAccount(FAKE_ACCOUNT);
   if (isSignedIn)
     await seedDevice(services, FAKE_ACCOUNT, { nurse, drafts: drafts.map(toDraftRecord), seals });
@@ -47,4 +47,10 @@ export async function renderApp(options: RenderAppOptions = {}): Promise<{ servi
   await screen.findAllByRole('heading');
   await act(() => sleep(START_UP_DELAY_MS));
   return { services };
+}
+
+/** Starts the app again on the same device. */
+export async function restartApp(services: FakeServices): Promise<void> {
+  screen.unmount();
+  await renderApp({ services, isSignedIn: false });
 }

@@ -31,10 +31,6 @@ export async function closeAccounts(): Promise<void> {
   await Promise.allSettled(openStores.splice(0).map((store) => store.close()));
 }
 
-export function buildDossierId(index: number): string {
-  return `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
-}
-
 export function addOwnDraft(store: AccountStore, overrides: Partial<DraftDossier> = {}): DraftDossier {
   const { authUid, deviceId } = store.getState();
   const dossier = buildCertifiedDraft({ authUid, deviceId, ...overrides });

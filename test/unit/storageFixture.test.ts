@@ -1,7 +1,7 @@
 import { decodeBase64, decodeUtf8 } from '../../src/utils/encoding/bytes';
-import { AUTH_UID, DOSSIER_ID } from '../builders/dossiers';
+import { AUTH_UID, buildDossierId, DOSSIER_ID } from '../builders/dossiers';
 import fixture from '../fixtures/storage-v1/device.json';
-import { buildDossierId, closeAccounts, createTestDevice, startAccount } from '../support/testDevice';
+import { closeAccounts, createTestDevice, startAccount } from '../support/testDevice';
 
 afterEach(closeAccounts);
 

@@ -2,8 +2,8 @@ import type { LinkingService, SharingService } from '../../../src/services/devic
 import { showNotice } from '../showNotice';
 import { previewFiles } from './previewFiles';
 
-/** What the app has handed to other apps since the page loaded. */
-export const outputLog = { sharedTexts: [] as string[], openedUrls: [] as string[] };
+/** The URLs that the app has opened since the page loaded. */
+export const openedUrls: string[] = [];
 
 export const previewSharing: SharingService = {
   async shareFile(location, mimeType) {
@@ -14,7 +14,6 @@ export const previewSharing: SharingService = {
     showNotice('file downloaded in place of the share sheet');
   },
   async shareText(text) {
-    outputLog.sharedTexts.push(text);
     console.info(text);
     showNotice('shared text written to the browser console');
   },
@@ -22,7 +21,7 @@ export const previewSharing: SharingService = {
 
 export const previewLinking: LinkingService = {
   async openUrl(url) {
-    outputLog.openedUrls.push(url);
+    openedUrls.push(url);
     if (url.startsWith('tel:')) showNotice(`a phone would dial ${url}`);
     else window.open(url, '_blank', 'noopener');
   },

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPreparedDraft } from '../../../test/builders/dossiers';
-import { pressButton } from '../../../test/support/accountSteps';
+import { pressButton } from '../../../test/support/controls';
 import type { FakeServices } from '../../../test/support/createFakeServices';
 import { renderDraft } from '../../../test/support/dossierSteps';
 import type { TranscriptionResult } from '../../services/firebase/transcriptionTypes';
@@ -18,18 +18,23 @@ async function startRecording(): Promise<FakeServices> {
   return services;
 }
 
-async function dictate(result: TranscriptionResult): Promise<FakeServices> {
+async function recordDictation(result: TranscriptionResult): Promise<FakeServices> {
   const services = await startRecording();
   services.transcription.result = result;
   await pressButton('Stop');
   return services;
 }
 
-test('shows the timer and the privacy hint while recording', async () => {
+test('shows the timer while recording', async () => {
   await startRecording();
 
   expect(await screen.findByText('0:04 / 5:00')).toBeOnTheScreen();
-  expect(screen.getByText(/^Do not dictate names/)).toBeOnTheScreen();
+});
+
+test('shows the privacy hint while recording', async () => {
+  await startRecording();
+
+  expect(await screen.findByText(/^Do not dictate names/)).toBeOnTheScreen();
 });
 
 test('keeps the screen on while recording', async () => {
@@ -60,7 +65,9 @@ test('stores and sends nothing on cancel', async () => {
 
   await pressButton('Cancel');
 
-  expect([audio.isRecording, files.contents.size, transcription.receivedAudio]).toEqual([false, 0, []]);
+  expect(audio.isRecording).toBe(false);
+  expect(files.contents.size).toBe(0);
+  expect(transcription.receivedAudio).toEqual([]);
 });
 
 test('says that the microphone is not allowed', async () => {
@@ -104,20 +111,21 @@ test('stops and keeps the recording when the nurse moves to the next step', asyn
 
   await pressButton('I am on site');
 
-  expect([audio.isRecording, transcription.receivedAudio]).toEqual([false, [audio.recordedAudio]]);
+  expect(audio.isRecording).toBe(false);
+  expect(transcription.receivedAudio).toEqual([audio.recordedAudio]);
 });
 
 test('saves a recording on retry after a failed write', async () => {
   (await startRecording()).failures.inject('files.writeFile', 1);
   await pressButton('Stop');
 
-  await pressButton(/^(Retry|Try again)$/);
+  await pressButton('Try again');
 
   expect(await screen.findByDisplayValue('Tapé.\nSa fille est présente.')).toBeOnTheScreen();
 });
 
 test('plays a dictation whose transcription failed', async () => {
-  const { audio } = await dictate({ status: 'refused' });
+  const { audio } = await recordDictation({ status: 'refused' });
   await screen.findByText('Transcription failed, type instead');
 
   await pressButton('Listen (0:04)');
@@ -125,8 +133,20 @@ test('plays a dictation whose transcription failed', async () => {
   expect(audio.playback?.audio).toEqual(audio.recordedAudio);
 });
 
+test('says that a dictation cannot be played', async () => {
+  const { failures } = await recordDictation({ status: 'refused' });
+  failures.inject('audio.playAudio');
+
+  await pressButton('Listen (0:04)');
+
+  expect(await screen.findByText(/^The recording could not be played/)).toBeOnTheScreen();
+});
+
 test('transcribes a failed dictation again on request', async () => {
-  (await dictate({ status: 'refused' })).transcription.result = { status: 'transcribed', text: 'Dicté.' };
+  (await recordDictation({ status: 'refused' })).transcription.result = {
+    status: 'transcribed',
+    text: 'Dicté.',
+  };
 
   await pressButton('Transcribe again');
 
@@ -134,7 +154,7 @@ test('transcribes a failed dictation again on request', async () => {
 });
 
 test('deletes the audio of a discarded dictation', async () => {
-  const { files } = await dictate({ status: 'refused' });
+  const { files } = await recordDictation({ status: 'refused' });
 
   await pressButton('Discard the dictation');
   await pressButton('Discard');

@@ -30,11 +30,11 @@ test('stores a picked commune with its postcode', () => {
 test('asks which postcode when a commune has several', () => {
   const state = typeCommune('toulouse');
   pressRow(/^Toulouse, /);
-  const postcodeBeforeChoice = state.value.postcode;
+  expect(state.value.postcode).toBe('');
 
   fireEvent.press(screen.getByRole('radio', { name: '31500' }));
 
-  expect([postcodeBeforeChoice, state.value.postcode]).toEqual(['', '31500']);
+  expect(state.value.postcode).toBe('31500');
 });
 
 test('asks no postcode for a birthplace', () => {

@@ -84,11 +84,11 @@ test('stores a repeated hour only once its occurrence is chosen', () => {
   services.clock.getUtcOffsetMinutes = (epochMs) => (epochMs < Date.parse('2027-10-31T01:00:00Z') ? 120 : 60);
   const state = openEditor({ initialValue: timestamp, services });
   typeTime('0230');
-  const valueBeforeChoice = state.value;
+  expect(state.value).toBeNull();
 
   fireEvent.press(screen.getByRole('radio', { name: /^Summer time/ }));
 
-  expect([valueBeforeChoice, state.value]).toEqual([null, '2027-10-31T02:30:00+02:00']);
+  expect(state.value).toBe('2027-10-31T02:30:00+02:00');
 });
 
 test('drops the prefilled label once the time is confirmed', () => {

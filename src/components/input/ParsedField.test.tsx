@@ -25,7 +25,8 @@ test('reports the value while keeping the text as typed', () => {
 
   fireEvent.changeText(field, '4 mars 1934');
 
-  expect([state.value, field.props.value]).toEqual(['1934-03-04', '4 mars 1934']);
+  expect(state.value).toBe('1934-03-04');
+  expect(field).toHaveDisplayValue('4 mars 1934');
 });
 
 test('reports null, and keeps the text, when a valid value becomes invalid', () => {
@@ -33,7 +34,8 @@ test('reports null, and keeps the text, when a valid value becomes invalid', () 
 
   fireEvent.changeText(field, '04/03/193');
 
-  expect([state.value, field.props.value]).toEqual([null, '04/03/193']);
+  expect(state.value).toBe(null);
+  expect(field).toHaveDisplayValue('04/03/193');
 });
 
 test('shows how the text was read when the field loses the focus', () => {

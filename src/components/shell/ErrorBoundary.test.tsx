@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildPreparedDraft } from '../../../test/builders/dossiers';
-import { fillField, pressButton } from '../../../test/support/accountSteps';
+import { fillField, pressButton } from '../../../test/support/controls';
 import { renderApp } from '../../../test/support/renderApp';
 import * as steps from '../../utils/dossier/steps';
 

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { AUTH_UID, buildPreparedDraft, DOSSIER_ID } from '../../../test/builders/dossiers';
-import { pressButton } from '../../../test/support/accountSteps';
+import { pressButton } from '../../../test/support/controls';
 import type { FakeServices } from '../../../test/support/createFakeServices';
 import { renderApp } from '../../../test/support/renderApp';
 import { getRawDatabase } from '../../../test/support/testDevice';
@@ -15,7 +15,7 @@ async function startDossierOnFullDisk(): Promise<FakeServices> {
   return services;
 }
 
-async function restartAfter(damage: (services: FakeServices) => unknown): Promise<void> {
+async function restartAfterDamage(damage: (services: FakeServices) => unknown): Promise<void> {
   const { services } = await renderApp({ drafts: [buildPreparedDraft()] });
   await screen.findByRole('button', { name: 'Sync: Up to date' });
   screen.unmount();
@@ -41,7 +41,7 @@ test('removes the not saved banner once the retry succeeds', async () => {
 });
 
 test('reports an unreadable record until it is dismissed', async () => {
-  await restartAfter((services) => getRawDatabase(services).set(`dossier/${DOSSIER_ID}`, 'damaged'));
+  await restartAfterDamage((services) => getRawDatabase(services).set(`dossier/${DOSSIER_ID}`, 'damaged'));
   await pressButton('1 unreadable item, Learn more');
 
   await pressButton('I understand');
@@ -50,7 +50,7 @@ test('reports an unreadable record until it is dismissed', async () => {
 });
 
 test('reports data whose key was lost, above the restored drafts', async () => {
-  await restartAfter(({ secureStore }) => secureStore.items.delete(`egard.account.${AUTH_UID}.0`));
+  await restartAfterDamage(({ secureStore }) => secureStore.items.delete(`egard.account.${AUTH_UID}.0`));
 
   expect(await screen.findByText('Earlier data is unreadable')).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: /^Saint-Flour/ })).toBeOnTheScreen();

@@ -1,7 +1,6 @@
-import { buildNurse, DEVICE_ID, DOSSIER_ID } from '../../../test/builders/dossiers';
+import { buildDossierId, buildNurse, DEVICE_ID, DOSSIER_ID } from '../../../test/builders/dossiers';
 import {
   addOwnDraft,
-  buildDossierId,
   closeAccounts,
   createTestDevice,
   editContext,

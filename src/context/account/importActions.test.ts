@@ -32,12 +32,7 @@ test('keeps the local seal of a dossier that is already sealed', async () => {
 test('repairs a seal that came altered from the server', async () => {
   const device = createTestDevice();
   const seal = { ...buildSeal(), sealedContent: '{}' };
-  device.backend.documents.seals.set(DOSSIER_ID, {
-    dossierId: DOSSIER_ID,
-    authUid: 'nurse-1',
-    supersededToken: null,
-    seal,
-  });
+  device.backend.setSeal(DOSSIER_ID, seal);
   const { actions } = await startAccount(device);
 
   await actions.importSeal(buildSeal());

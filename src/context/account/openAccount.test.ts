@@ -1,8 +1,7 @@
-import { AUTH_UID, buildNurse, DOSSIER_ID } from '../../../test/builders/dossiers';
+import { AUTH_UID, buildDossierId, buildNurse, DOSSIER_ID } from '../../../test/builders/dossiers';
 import { interceptCalls } from '../../../test/support/interceptCalls';
 import {
   addOwnDraft,
-  buildDossierId,
   closeAccounts,
   createTestDevice,
   getRawDatabase,
@@ -55,7 +54,7 @@ test('uploads nothing once it is closed', async () => {
   expect(device.backend.documents.seals.size).toBe(0);
 });
 
-test('shows and uploads nothing of it for a colleague on the same phone', async () => {
+test('keeps a pending seal from a colleague on the same phone', async () => {
   const { device } = await closeWithPendingSeal();
 
   const store = await startAccount(device, 'nurse-2');
@@ -85,7 +84,7 @@ describe('the background sync', () => {
     await expect(store.actions.flushWrites()).resolves.toBeUndefined();
   });
 
-  test('gives way to the app when it starts meanwhile', async () => {
+  test('closes its store when the app starts meanwhile', async () => {
     const { device } = await closeWithPendingSeal();
     const backend = interceptCalls(device.backend, () => new Promise(() => {}));
     const backgroundSync = runBackgroundSync({ ...device, backend }, AUTH_UID);

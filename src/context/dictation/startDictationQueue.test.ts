@@ -1,8 +1,12 @@
-import { buildFrozenDossier, DOSSIER_ID } from '../../../test/builders/dossiers';
+import {
+  buildDossierId,
+  buildFrozenDossier,
+  DICTATION_ID,
+  DOSSIER_ID,
+} from '../../../test/builders/dossiers';
 import { createFakeTranscription } from '../../../test/fakes/fakeTranscription';
 import {
   addOwnDraft,
-  buildDossierId,
   closeAccounts,
   createTestDevice,
   editContext,
@@ -17,7 +21,6 @@ import { discardDictation, enqueueDictation } from './dictationActions';
 import { startDictationQueue } from './startDictationQueue';
 
 const AUDIO = encodeUtf8('clear audio');
-const DICTATION_ID = buildDossierId(900);
 const HOUR_MS = 60 * 60 * 1000;
 const TRANSCRIBED: TranscriptionResult = { status: 'transcribed', text: 'Dicté.' };
 

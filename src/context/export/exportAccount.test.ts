@@ -1,5 +1,6 @@
 import {
   buildDeviceSecret,
+  buildDossierId,
   buildNurse,
   buildRefusedDraft,
   DOSSIER_ID,
@@ -8,7 +9,6 @@ import { decryptAllFiles } from '../../../test/builders/exports';
 import { exportStore } from '../../../test/support/exportStore';
 import {
   addOwnDraft,
-  buildDossierId,
   closeAccounts,
   createTestDevice,
   getRawDatabase,
@@ -34,10 +34,6 @@ async function exportTexts(): Promise<Record<string, string>> {
   const { location } = await exportStore(device, store);
   const files = await decryptAllFiles((await device.files.readFile(location))!);
   return Object.fromEntries(Object.entries(files).map(([filePath, bytes]) => [filePath, decodeUtf8(bytes)]));
-}
-
-function listCacheFiles(): string[] {
-  return [...device.files.contents.keys()].filter((key) => key.startsWith('cache/'));
 }
 
 test('exports the profile, a seal, its PDF and a draft while offline', async () => {
@@ -113,7 +109,7 @@ test('leaves only the encrypted export in the cache', async () => {
 
   await exportStore(device, store);
 
-  expect(listCacheFiles()).toEqual(['cache/egard-export-2027-01-12-031000.zip']);
+  expect(device.files.listCacheKeys()).toEqual(['cache/egard-export-2027-01-12-031000.zip']);
 });
 
 test('leaves no file when the disk fills up', async () => {
@@ -122,7 +118,7 @@ test('leaves no file when the disk fills up', async () => {
   const onProgress = (): void => device.failures.inject('files.write');
 
   await expect(exportStore(device, store, { onProgress })).rejects.toThrow('files.write');
-  expect(listCacheFiles()).toEqual([]);
+  expect(device.files.listCacheKeys()).toEqual([]);
 });
 
 test('leaves no file when it is cancelled', async () => {
@@ -135,5 +131,5 @@ test('leaves no file when it is cancelled', async () => {
   });
 
   await expect(exporting).rejects.toThrow('aborted');
-  expect(listCacheFiles()).toEqual([]);
+  expect(device.files.listCacheKeys()).toEqual([]);
 });

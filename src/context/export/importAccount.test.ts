@@ -1,10 +1,12 @@
+import { buildCorrectionDraft } from '../../../test/builders/archive';
 import {
+  alterSeal,
   AUTH_UID,
   buildCertifiedDraft,
+  buildDossierId,
   buildNurse,
   buildSeal,
   DOSSIER_ID,
-  SEALED_AT,
 } from '../../../test/builders/dossiers';
 import {
   buildExport,
@@ -16,7 +18,6 @@ import {
 import { createMemoryReader } from '../../../test/fakes/device/fakeFiles';
 import {
   addOwnDraft,
-  buildDossierId,
   closeAccounts,
   createTestDevice,
   editContext,
@@ -72,12 +73,7 @@ test('publishes a seal that the server never received', async () => {
 
 test('publishes a correction that the export lists before its original', async () => {
   const original = buildSeal();
-  const correction = buildSeal({
-    ...DRAFT,
-    supersededToken: original.verifyToken,
-    supersededSealedAt: SEALED_AT,
-    correctionReason: 'Nom mal orthographié',
-  });
+  const correction = buildSeal(buildCorrectionDraft(original));
 
   await importRecords({ seals: [correction, original] });
   await store.actions.syncNow();
@@ -139,8 +135,7 @@ test('skips a draft sealed since the export', async () => {
 });
 
 test('leaves out a seal whose content was changed, and adds the others', async () => {
-  const seal = buildSeal();
-  const alteredSeal = { ...seal, sealedContent: seal.sealedContent.replace('Delorme', 'Delorne') };
+  const alteredSeal = alterSeal(buildSeal());
 
   const result = await importRecords({ seals: [alteredSeal, buildSeal(DRAFT)] });
 

@@ -1,12 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import {
-  fillField,
-  lockApp,
-  openProfile,
-  pressButton,
-  submitPassword,
-} from '../../../test/support/accountSteps';
+import { lockApp, openIdentityForm, openProfile, submitPassword } from '../../../test/support/accountSteps';
+import { fillField, pressButton } from '../../../test/support/controls';
 import { createFakeServices } from '../../../test/support/createFakeServices';
 import { FAKE_ACCOUNT, renderApp } from '../../../test/support/renderApp';
 
@@ -31,8 +26,7 @@ test('a sign-in is not followed by an unlock prompt', async () => {
 
 test('unlocking returns to the same screen with its typed text', async () => {
   const { services } = await renderApp();
-  await openProfile();
-  await pressButton(/Claire Bonnet/);
+  await openIdentityForm();
   await fillField('Surname', 'Martin');
   await lockApp(services);
   services.localAuthentication.isAccepted = true;

@@ -2,7 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { buildNurse } from '../../../test/builders/dossiers';
 import { FAKE_SIGN_IN_CODE } from '../../../test/fakes/fakeAuth';
-import { fillField, openProfile, pressButton, submitCode } from '../../../test/support/accountSteps';
+import { openIdentityForm, openProfile, submitCode } from '../../../test/support/accountSteps';
+import { fillField, pressButton } from '../../../test/support/controls';
 import { renderApp } from '../../../test/support/renderApp';
 
 async function fillIdentity(): Promise<void> {
@@ -11,13 +12,12 @@ async function fillIdentity(): Promise<void> {
   await fillField('Practice city', 'Murat');
 }
 
-async function openIdentityForm(): Promise<void> {
+async function renderIdentityForm(): Promise<void> {
   await renderApp();
-  await openProfile();
-  await pressButton(/Claire Bonnet/);
+  await openIdentityForm();
 }
 
-async function openPasswordForm() {
+async function renderPasswordForm() {
   const { services } = await renderApp();
   await openProfile();
   await pressButton('Password');
@@ -59,7 +59,7 @@ describe('setup', () => {
 
 describe('identity', () => {
   test('a registry number of the wrong length is refused', async () => {
-    await openIdentityForm();
+    await renderIdentityForm();
 
     await fillField('Registry number (RPPS)', '997 001');
     await pressButton('Save');
@@ -68,7 +68,7 @@ describe('identity', () => {
   });
 
   test('a wrong check digit warns and is still saved', async () => {
-    await openIdentityForm();
+    await renderIdentityForm();
 
     await fillField('Registry number (RPPS)', '997 001 234 51');
     expect(screen.getByText(/may contain a typing mistake/)).toBeOnTheScreen();
@@ -78,7 +78,7 @@ describe('identity', () => {
   });
 
   test('leaving with an edit asks first, and the edit can be kept', async () => {
-    await openIdentityForm();
+    await renderIdentityForm();
     await fillField('Surname', 'Martin');
 
     await pressButton('Back');
@@ -88,7 +88,7 @@ describe('identity', () => {
   });
 
   test('a discarded edit leaves the profile as it was', async () => {
-    await openIdentityForm();
+    await renderIdentityForm();
     await fillField('Surname', 'Martin');
 
     await pressButton('Back');
@@ -108,7 +108,7 @@ describe('identity', () => {
 
 describe('password', () => {
   test('a short password is refused', async () => {
-    await openPasswordForm();
+    await renderPasswordForm();
 
     await fillField('New password', 'too short');
     await pressButton('Save the password');
@@ -117,7 +117,7 @@ describe('password', () => {
   });
 
   test('long after sign-in, an emailed code confirms the change', async () => {
-    const services = await openPasswordForm();
+    const services = await renderPasswordForm();
     services.auth.expireRecentSignIn();
 
     await fillField('New password', 'a brand new password');

@@ -1,24 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { AUTH_UID, buildNurse, buildPreparedDraft } from '../../../test/builders/dossiers';
-import { openProfile, pressButton, submitPassword } from '../../../test/support/accountSteps';
-import type { FakeServices } from '../../../test/support/createFakeServices';
-import { FAKE_ACCOUNT, renderApp } from '../../../test/support/renderApp';
+import { openProfile, revokeRole, submitPassword } from '../../../test/support/accountSteps';
+import { pressButton } from '../../../test/support/controls';
+import { FAKE_ACCOUNT, renderApp, restartApp } from '../../../test/support/renderApp';
 
 const DRAFT_ROW = { name: /12 rue des Lacs/ };
 
 function renderWithDraft() {
   return renderApp({ drafts: [buildPreparedDraft()] });
-}
-
-async function restartApp(services: FakeServices): Promise<void> {
-  screen.unmount();
-  await renderApp({ services, isSignedIn: false });
-}
-
-async function revokeRole(services: FakeServices): Promise<void> {
-  services.auth.addAccount({ ...FAKE_ACCOUNT, hasRole: false });
-  await act(async () => services.network.setConnected(true));
 }
 
 test('the start hides the app in the app switcher', async () => {

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { FAKE_SIGN_IN_CODE } from '../../../test/fakes/fakeAuth';
-import { fillField, pressButton, submitCode, submitPassword } from '../../../test/support/accountSteps';
+import { submitCode, submitPassword } from '../../../test/support/accountSteps';
+import { fillField, pressButton } from '../../../test/support/controls';
 import { FAKE_ACCOUNT, renderApp } from '../../../test/support/renderApp';
 
 function renderSignIn() {

@@ -3,24 +3,17 @@ import { screen } from '@testing-library/react-native';
 import { AUTH_UID, buildNurse, buildPreparedDraft } from '../../../test/builders/dossiers';
 import {
   confirmSignOut,
-  fillField,
-  openProfile,
-  pressButton,
+  openIdentityForm,
   signOut,
   submitPassword,
 } from '../../../test/support/accountSteps';
-import { FAKE_ACCOUNT, renderApp } from '../../../test/support/renderApp';
+import { fillField, pressButton } from '../../../test/support/controls';
+import { FAKE_ACCOUNT, renderApp, restartApp } from '../../../test/support/renderApp';
 
-const COLLEAGUE = {
-  authUid: 'nurse-2',
-  email: 'samir@example.org',
-  password: 'his own password',
-  hasRole: true,
-};
+const COLLEAGUE = { ...FAKE_ACCOUNT, authUid: 'nurse-2', email: 'samir@example.org' };
 
 async function editSurname(): Promise<void> {
-  await openProfile();
-  await pressButton(/Claire Bonnet/);
+  await openIdentityForm();
   await fillField('Surname', 'Martin');
   await pressButton('Save');
 }
@@ -50,8 +43,7 @@ test('sign-out lasts across a restart', async () => {
   const { services } = await renderApp();
   await signOut();
 
-  screen.unmount();
-  await renderApp({ services, isSignedIn: false });
+  await restartApp(services);
 
   expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('');
 });

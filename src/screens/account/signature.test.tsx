@@ -1,7 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { AUTH_UID, buildNurse } from '../../../test/builders/dossiers';
-import { drawStroke, openProfile, pressButton } from '../../../test/support/accountSteps';
+import { drawStroke, openProfile } from '../../../test/support/accountSteps';
+import { pressButton } from '../../../test/support/controls';
 import type { FakeServices } from '../../../test/support/createFakeServices';
 import { renderApp } from '../../../test/support/renderApp';
 import type { Point } from '../../utils/signature/strokes';

@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
+  alterSeal,
   buildCertifiedDraft,
   buildDeviceSecret,
   buildDraftRecord,
@@ -9,13 +10,13 @@ import {
   DOSSIER_ID,
   SEALED_AT,
 } from '../../../test/builders/dossiers';
-import { pressButton } from '../../../test/support/accountSteps';
 import {
   confirmSeal,
   openArchiveDetail,
   openArchives,
   openSealConfirmation,
-} from '../../../test/support/archiveScreens';
+} from '../../../test/support/archiveSteps';
+import { pressButton } from '../../../test/support/controls';
 import { createFakeServices } from '../../../test/support/createFakeServices';
 import { renderApp } from '../../../test/support/renderApp';
 import { decodeUtf8 } from '../../utils/encoding/bytes';
@@ -36,13 +37,7 @@ async function readSharedPdf(nurse = buildNurse()): Promise<string> {
 
 async function openRestoredSeal(seal: Seal): Promise<void> {
   const services = createFakeServices();
-  const { authUid } = buildNurse();
-  services.backend.documents.seals.set(DOSSIER_ID, {
-    dossierId: DOSSIER_ID,
-    authUid,
-    supersededToken: null,
-    seal,
-  });
+  services.backend.setSeal(DOSSIER_ID, seal);
   await renderApp({ services });
   await openArchives();
   await pressButton(/^Unverified dossier/);
@@ -94,9 +89,7 @@ test('says where the identifiers are when another phone sealed the dossier', asy
 });
 
 test('shows nothing of an altered dossier', async () => {
-  const seal = buildSeal();
-
-  await openRestoredSeal({ ...seal, sealedContent: seal.sealedContent.replace('Delorme', 'Dupont') });
+  await openRestoredSeal(alterSeal(buildSeal()));
 
   await screen.findByText('Dossier altered');
   expect(screen.queryByText(/Dupont|Share PDF|Show QR/)).toBeNull();
@@ -121,7 +114,7 @@ test('opens the dossier on a retry after a failed read', async () => {
   await screen.findByText('Cannot be read');
   services.failures.clear();
 
-  await pressButton(/Try again|Retry/);
+  await pressButton('Try again');
 
-  await waitFor(() => expect(screen.getByText('Retained until')).toBeOnTheScreen());
+  expect(await screen.findByText('Retained until')).toBeOnTheScreen();
 });

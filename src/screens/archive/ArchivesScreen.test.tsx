@@ -1,15 +1,15 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildCertifiedDraft,
   buildDeceased,
+  buildDossierId,
   buildRefusedDraft,
   buildSeal,
 } from '../../../test/builders/dossiers';
-import { fillField, pressButton } from '../../../test/support/accountSteps';
-import { openArchives } from '../../../test/support/archiveScreens';
+import { openArchives } from '../../../test/support/archiveSteps';
+import { fillField, pressButton, selectOption } from '../../../test/support/controls';
 import { renderApp } from '../../../test/support/renderApp';
-import { buildDossierId } from '../../../test/support/testDevice';
 
 const SEARCH_LABEL = 'Date, name or commune';
 const seals = [
@@ -32,10 +32,6 @@ function listRowTitles(): string[] {
   return screen.queryAllByText(/^(Delorme|Roche|Intervention)/).map((title) => title.children.join(''));
 }
 
-async function selectChip(name: string): Promise<void> {
-  await userEvent.press(await screen.findByRole('radio', { name }));
-}
-
 test('says that no dossier is sealed yet', async () => {
   await renderApp();
 
@@ -53,7 +49,7 @@ test('groups the dossiers by month', async () => {
 test('filters by outcome', async () => {
   await renderArchives();
 
-  await selectChip('Refusals');
+  await selectOption('Refusals');
 
   expect(listRowTitles()).toEqual(['Intervention in Saint-Flour']);
 });
@@ -62,9 +58,9 @@ test('finds a picked day', async () => {
   await renderArchives();
   await pressButton('Pick a date');
 
-  await selectChip('2026');
-  await selectChip('December');
-  await selectChip('03');
+  await selectOption('2026');
+  await selectOption('December');
+  await selectOption('03');
   await pressButton('Search 03/12/2026');
 
   expect(listRowTitles()).toEqual(['Roche Jeanne Marie']);

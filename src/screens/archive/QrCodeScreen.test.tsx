@@ -2,15 +2,16 @@ import { act, screen } from '@testing-library/react-native';
 import QrCode from 'react-native-qrcode-svg';
 
 import { buildSeal } from '../../../test/builders/dossiers';
-import { pressButton } from '../../../test/support/accountSteps';
-import { openArchiveDetail } from '../../../test/support/archiveScreens';
+import { openArchiveDetail } from '../../../test/support/archiveSteps';
+import { pressButton } from '../../../test/support/controls';
+import { createFakeServices } from '../../../test/support/createFakeServices';
 import { renderApp } from '../../../test/support/renderApp';
 
 const seal = buildSeal();
 const QR_CODE = { name: 'Verification QR code' };
 
-async function showQrCode() {
-  const { services } = await renderApp({ seals: [seal] });
+async function showQrCode(services = createFakeServices()) {
+  await renderApp({ services, seals: [seal] });
   await openArchiveDetail();
   await pressButton('Show QR');
   await screen.findByRole('img', QR_CODE);
@@ -63,6 +64,15 @@ test('restores the brightness when the app leaves the foreground', async () => {
   await act(async () => appState.setStatus('inactive'));
 
   expect(brightness.isRaised).toBe(false);
+});
+
+test('shows the QR code when the brightness cannot be raised', async () => {
+  const services = createFakeServices();
+  services.failures.inject('brightness.raiseBrightness');
+
+  await showQrCode(services);
+
+  expect(screen.getByRole('img', QR_CODE)).toBeOnTheScreen();
 });
 
 test('records the display in the timeline', async () => {

@@ -7,8 +7,8 @@ import {
   buildNurse,
   DOSSIER_ID,
 } from '../../../test/builders/dossiers';
-import { pressButton } from '../../../test/support/accountSteps';
-import { confirmSeal, openSealConfirmation, readFingerprint } from '../../../test/support/archiveScreens';
+import { confirmSeal, openSealConfirmation, readFingerprint } from '../../../test/support/archiveSteps';
+import { pressButton } from '../../../test/support/controls';
 import { renderApp } from '../../../test/support/renderApp';
 
 async function renderConfirmation(draft = buildCertifiedDraft()) {

@@ -8,8 +8,8 @@ import {
   buildRefusedDraft,
   DOSSIER_ID,
 } from '../../../test/builders/dossiers';
-import { pressButton } from '../../../test/support/accountSteps';
-import { confirmSeal, openSealConfirmation } from '../../../test/support/archiveScreens';
+import { confirmSeal, openSealConfirmation } from '../../../test/support/archiveSteps';
+import { pressButton } from '../../../test/support/controls';
 import type { FakeServices } from '../../../test/support/createFakeServices';
 import { renderApp } from '../../../test/support/renderApp';
 import { decodeUtf8 } from '../../utils/encoding/bytes';
@@ -72,7 +72,7 @@ test('deletes the clear PDF when the share sheet fails', async () => {
   await pressButton('Share PDF');
 
   await screen.findByText(/The PDF could not be prepared/);
-  expect([...files.contents.keys()].filter((key) => key.startsWith('cache/'))).toEqual([]);
+  expect(files.listCacheKeys()).toEqual([]);
 });
 
 test('renders the PDF again after the printer failed', async () => {

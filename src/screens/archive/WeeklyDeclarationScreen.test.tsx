@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildSeal } from '../../../test/builders/dossiers';
-import { pressButton } from '../../../test/support/accountSteps';
+import { pressButton } from '../../../test/support/controls';
 import { createFakeServices } from '../../../test/support/createFakeServices';
 import { renderApp } from '../../../test/support/renderApp';
 
@@ -12,13 +12,13 @@ const EXPECTED_TEXT = [
   '- 10/01/2027, Saint-Flour',
 ].join('\n');
 
-async function renderOn(timestamp: string) {
+async function renderAtTime(timestamp: string) {
   const { services } = await renderApp({ services: createFakeServices({ timestamp }), seals: [buildSeal()] });
   return services;
 }
 
 test('shows the count of the current week on Home', async () => {
-  await renderOn('2027-01-10T23:00:00+01:00');
+  await renderAtTime('2027-01-10T23:00:00+01:00');
 
   expect(
     await screen.findByRole('button', { name: '1 certificate issued, Declaration for 04/01 to 10/01' }),
@@ -26,7 +26,7 @@ test('shows the count of the current week on Home', async () => {
 });
 
 test('moves to the new week when the app returns on Monday', async () => {
-  const { clock, appState } = await renderOn('2027-01-10T23:00:00+01:00');
+  const { clock, appState } = await renderAtTime('2027-01-10T23:00:00+01:00');
   await act(async () => appState.setStatus('background'));
 
   clock.setTimestamp('2027-01-11T08:00:00+01:00');
@@ -36,7 +36,7 @@ test('moves to the new week when the app returns on Monday', async () => {
 });
 
 test('copies dates and communes, and no name', async () => {
-  const { clipboard } = await renderOn('2027-01-10T23:00:00+01:00');
+  const { clipboard } = await renderAtTime('2027-01-10T23:00:00+01:00');
   await pressButton(/Declaration for/);
 
   await pressButton('Copy the summary');
@@ -46,7 +46,7 @@ test('copies dates and communes, and no name', async () => {
 });
 
 test('shares the previous week', async () => {
-  const { sharing } = await renderOn('2027-01-11T08:00:00+01:00');
+  const { sharing } = await renderAtTime('2027-01-11T08:00:00+01:00');
   await pressButton(/^No certificate issued/);
 
   await pressButton('Previous week');
@@ -56,11 +56,21 @@ test('shares the previous week', async () => {
 });
 
 test('says when the copy fails', async () => {
-  const { failures } = await renderOn('2027-01-10T23:00:00+01:00');
+  const { failures } = await renderAtTime('2027-01-10T23:00:00+01:00');
   failures.inject('clipboard.copyText');
   await pressButton(/Declaration for/);
 
   await pressButton('Copy the summary');
 
   expect(await screen.findByText(/could not be copied/)).toBeOnTheScreen();
+});
+
+test('says when sharing fails', async () => {
+  const { failures } = await renderAtTime('2027-01-10T23:00:00+01:00');
+  failures.inject('sharing.shareText');
+  await pressButton(/Declaration for/);
+
+  await pressButton('Share the summary');
+
+  expect(await screen.findByText(/could not be copied or shared/)).toBeOnTheScreen();
 });

@@ -2,8 +2,9 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { buildCorrectionDraft, CORRECTED_AT } from '../../../test/builders/archive';
 import { buildNurse, buildSeal } from '../../../test/builders/dossiers';
-import { fillField, pressButton } from '../../../test/support/accountSteps';
-import { confirmSeal, openArchiveDetail } from '../../../test/support/archiveScreens';
+import { confirmSeal, openArchiveDetail } from '../../../test/support/archiveSteps';
+import { fillField, pressButton } from '../../../test/support/controls';
+import { requestBlockedSeal } from '../../../test/support/dossierSteps';
 import { renderApp } from '../../../test/support/renderApp';
 
 const original = buildSeal();
@@ -27,8 +28,9 @@ test('reminds her to correct the official certificate', async () => {
 test('does not seal a correction without a reason', async () => {
   await issueCorrection();
 
-  await pressButton('Seal');
+  const sheet = await requestBlockedSeal();
 
+  expect(sheet.getByRole('button', { name: 'Correction reason' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Seal permanently' })).toBeNull();
 });
 

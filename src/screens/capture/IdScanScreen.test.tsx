@@ -7,7 +7,7 @@ import {
   CARD_FRONT_TEXT,
   OLD_CARD_TEXT,
 } from '../../../test/builders/idDocuments';
-import { pressButton } from '../../../test/support/accountSteps';
+import { pressButton } from '../../../test/support/controls';
 import { createFakeServices, type FakeServices } from '../../../test/support/createFakeServices';
 import { renderDraft } from '../../../test/support/dossierSteps';
 
@@ -24,17 +24,16 @@ async function openScanWithoutPermission(): Promise<FakeServices> {
   return openScan({ services });
 }
 
-async function showToCamera({ textCamera }: FakeServices, text: string): Promise<void> {
+async function deliverFrameText({ textCamera }: FakeServices, text: string): Promise<void> {
   await act(async () => textCamera.mountedProps!.onText(text));
 }
 
 jest.useFakeTimers();
 
-test('acceptance check 9: a scan prefills the fields and writes no file', async () => {
+test('a scan prefills the fields', async () => {
   const services = await openScan();
-  const fileWrites = [jest.spyOn(services.files, 'writeFile'), jest.spyOn(services.files, 'openWriter')];
 
-  await showToCamera(services, OLD_CARD_TEXT);
+  await deliverFrameText(services, OLD_CARD_TEXT);
   await pressButton('Fill in the form');
 
   const labels = ['Birth surname', 'First names', 'Birth date', 'Birth city', 'ID document type'];
@@ -45,14 +44,25 @@ test('acceptance check 9: a scan prefills the fields and writes no file', async 
     'Aurillac',
     'National ID card',
   ]);
-  expect(fileWrites.flatMap((spy): unknown[] => spy.mock.calls)).toEqual([]);
+});
+
+test('a scan writes no file', async () => {
+  const services = await openScan();
+  const writeFile = jest.spyOn(services.files, 'writeFile');
+  const openWriter = jest.spyOn(services.files, 'openWriter');
+
+  await deliverFrameText(services, OLD_CARD_TEXT);
+  await pressButton('Fill in the form');
+
+  expect(writeFile).not.toHaveBeenCalled();
+  expect(openWriter).not.toHaveBeenCalled();
   expect(services.files.contents.size).toBe(0);
 });
 
 test('stops the camera as soon as the check digits hold', async () => {
   const services = await openScan();
 
-  await showToCamera(services, buildCardZone());
+  await deliverFrameText(services, buildCardZone());
 
   expect(services.textCamera.mountedProps).toBeNull();
 });
@@ -60,7 +70,7 @@ test('stops the camera as soon as the check digits hold', async () => {
 test('keeps scanning while a check digit fails', async () => {
   const services = await openScan();
 
-  await showToCamera(services, buildCardZone().replace('340304', '340305'));
+  await deliverFrameText(services, buildCardZone().replace('340304', '340305'));
 
   expect(screen.getByRole('heading', { name: 'Scan the document' })).toBeOnTheScreen();
 });
@@ -68,14 +78,14 @@ test('keeps scanning while a check digit fails', async () => {
 test('joins the front and the back of a recent card', async () => {
   const services = await openScan();
 
-  await showToCamera(services, CARD_FRONT_TEXT);
-  await showToCamera(services, buildCardZone());
+  await deliverFrameText(services, CARD_FRONT_TEXT);
+  await deliverFrameText(services, buildCardZone());
 
   expect(screen.getByRole('checkbox', { name: 'Birthplace, AURILLAC' })).toBeChecked();
 });
 
 test('fills nothing when the review is closed', async () => {
-  await showToCamera(await openScan(), OLD_CARD_TEXT);
+  await deliverFrameText(await openScan(), OLD_CARD_TEXT);
 
   await pressButton('Close');
 
@@ -83,7 +93,7 @@ test('fills nothing when the review is closed', async () => {
 });
 
 test('keeps a typed surname by default', async () => {
-  await showToCamera(await openScan({ typedSurname: 'Delorme' }), OLD_CARD_TEXT);
+  await deliverFrameText(await openScan({ typedSurname: 'Delorme' }), OLD_CARD_TEXT);
 
   await pressButton('Fill in the form');
 
@@ -91,7 +101,7 @@ test('keeps a typed surname by default', async () => {
 });
 
 test('replaces a typed surname once the nurse ticks it', async () => {
-  await showToCamera(await openScan({ typedSurname: 'Delorme' }), OLD_CARD_TEXT);
+  await deliverFrameText(await openScan({ typedSurname: 'Delorme' }), OLD_CARD_TEXT);
 
   fireEvent.press(screen.getByRole('checkbox', { name: /Your entry is kept: Delorme/ }));
   await pressButton('Fill in the form');
@@ -100,13 +110,13 @@ test('replaces a typed surname once the nurse ticks it', async () => {
 });
 
 test('warns about first names that the card cuts', async () => {
-  await showToCamera(await openScan(), buildOldCardZone({ firstNames: ['JEANNE', 'MARGUERITE'] }));
+  await deliverFrameText(await openScan(), buildOldCardZone({ firstNames: ['JEANNE', 'MARGUERITE'] }));
 
   expect(screen.getByText(/may be cut short/)).toBeOnTheScreen();
 });
 
 test('offers a partial reading when the scan does not complete', async () => {
-  await showToCamera(await openScan(), CARD_FRONT_TEXT);
+  await deliverFrameText(await openScan(), CARD_FRONT_TEXT);
 
   await act(() => jest.advanceTimersByTimeAsync(12_000));
   await pressButton('See what was read');
@@ -144,9 +154,17 @@ test('leads to manual entry without the permission', async () => {
   expect(screen.getByRole('heading', { name: 'Who is the deceased?' })).toBeOnTheScreen();
 });
 
+test('opens the settings without the permission', async () => {
+  const { linking } = await openScanWithoutPermission();
+
+  await pressButton('Open settings');
+
+  expect(linking.openSettingsCount).toBe(1);
+});
+
 test('starts the camera on return from the settings', async () => {
   const { textCamera, appState } = await openScanWithoutPermission();
-  await pressButton(/^Open.*settings$/i);
+  await pressButton('Open settings');
   textCamera.permission = 'granted';
 
   await act(async () => appState.setStatus('background'));

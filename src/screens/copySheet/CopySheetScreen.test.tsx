@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import {
   buildCertifiedDraft,
@@ -7,20 +7,21 @@ import {
   buildNurse,
   buildSeal,
 } from '../../../test/builders/dossiers';
-import { pressButton } from '../../../test/support/accountSteps';
-import { renderApp } from '../../../test/support/renderApp';
+import { openArchiveDetail } from '../../../test/support/archiveSteps';
+import { pressButton } from '../../../test/support/controls';
+import { renderDraft } from '../../../test/support/dossierSteps';
+import { renderApp, type RenderAppOptions } from '../../../test/support/renderApp';
+import type { DraftDossier, DraftRecord } from '../../utils/dossier/schema';
 
-async function openFromArchives(options = {}) {
+async function openFromArchives(options: RenderAppOptions = {}) {
   const { services } = await renderApp({ seals: [buildSeal()], ...options });
-  await userEvent.press(await screen.findByRole('tab', { name: 'Archives' }));
-  await pressButton(/Delorme/);
+  await openArchiveDetail();
   await pressButton('Copy sheet');
   return services;
 }
 
-async function openFromDraft(draft) {
-  await renderApp({ drafts: [draft] });
-  await pressButton(/12 rue des Lacs/);
+async function openFromDraft(draft: DraftDossier | DraftRecord): Promise<void> {
+  await renderDraft(draft);
   await pressButton('Copy sheet');
   await screen.findByRole('button', { name: 'Open official tool' });
 }

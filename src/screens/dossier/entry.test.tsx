@@ -1,15 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildCertifiedDraft, buildDeceased, buildPreparedDraft } from '../../../test/builders/dossiers';
-import { fillField, pressButton } from '../../../test/support/accountSteps';
+import { fillField, findHeading, pressButton, selectOption } from '../../../test/support/controls';
 import { createFakeServices } from '../../../test/support/createFakeServices';
-import {
-  findHeading,
-  renderDraft,
-  requestBlockedSeal,
-  selectMenuItem,
-  selectOption,
-} from '../../../test/support/dossierSteps';
+import { renderDraft, requestBlockedSeal, selectMenuItem } from '../../../test/support/dossierSteps';
 import { renderApp } from '../../../test/support/renderApp';
 
 test('prefills the call time with the creation time, labelled "(prefilled)" until confirmed', async () => {

@@ -7,16 +7,11 @@ import {
   buildFrozenDossier,
   DOSSIER_ID,
 } from '../../../test/builders/dossiers';
-import { fillField, pressButton } from '../../../test/support/accountSteps';
+import { revokeRole } from '../../../test/support/accountSteps';
+import { fillField, findHeading, pressButton, selectOption } from '../../../test/support/controls';
 import { createFakeServices } from '../../../test/support/createFakeServices';
-import {
-  findHeading,
-  openDraft,
-  renderDraft,
-  selectMenuItem,
-  selectOption,
-} from '../../../test/support/dossierSteps';
-import { FAKE_ACCOUNT, renderApp } from '../../../test/support/renderApp';
+import { openDraft, renderDraft, selectMenuItem } from '../../../test/support/dossierSteps';
+import { renderApp } from '../../../test/support/renderApp';
 import type { AccountActions } from '../../context/account/accountState';
 import * as accountModule from '../../context/account/openAccount';
 
@@ -127,8 +122,7 @@ test('deletes the draft of another device, which may be lost', async () => {
 test('turns an open draft read-only when the role is revoked', async () => {
   const { services } = await renderDraft(buildExaminedDraft());
 
-  services.auth.addAccount({ ...FAKE_ACCOUNT, hasRole: false });
-  await act(async () => services.network.setConnected(true));
+  await revokeRole(services);
 
   expect(await screen.findByText(/^This draft is kept/)).toBeOnTheScreen();
   expect(screen.queryByRole('radio')).toBeNull();

@@ -1,16 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildCallLog, buildDoctorCalledDraft, buildExaminedDraft } from '../../../test/builders/dossiers';
-import { fillField, pressButton } from '../../../test/support/accountSteps';
-import { createFakeServices } from '../../../test/support/createFakeServices';
 import {
-  answerQuestion,
-  findHeading,
-  renderDraft,
-  selectMenuItem,
-  selectOption,
-} from '../../../test/support/dossierSteps';
-import { buildDossierId } from '../../../test/support/testDevice';
+  buildCallLog,
+  buildDoctorCalledDraft,
+  buildDossierId,
+  buildExaminedDraft,
+} from '../../../test/builders/dossiers';
+import { fillField, findHeading, pressButton, selectOption } from '../../../test/support/controls';
+import { createFakeServices } from '../../../test/support/createFakeServices';
+import { answerQuestion, renderDraft, selectMenuItem } from '../../../test/support/dossierSteps';
 import type { PositionResult } from '../../services/device/types';
 import { MAX_CALL_COUNT } from '../../utils/limits';
 
@@ -26,7 +24,7 @@ const draftWithoutPosition = buildExaminedDraft({
 test('moves on while the position is searched, and saves the late fix', async () => {
   const services = createFakeServices();
   let resolvePosition: (result: PositionResult) => void = () => {};
-  services.location.getPosition = () => new Promise((resolve) => (resolvePosition = resolve));
+  services.location.result = new Promise((resolve) => (resolvePosition = resolve));
   await renderDraft(draftWithoutPosition, { services });
 
   await pressButton('Continue');

@@ -7,15 +7,9 @@ import {
   buildPreparedDraft,
   buildRefusedDraft,
 } from '../../../test/builders/dossiers';
-import { fillField, pressButton } from '../../../test/support/accountSteps';
-import {
-  answerQuestion,
-  findHeading,
-  renderDraft,
-  sealDossier,
-  selectMenuItem,
-  selectOption,
-} from '../../../test/support/dossierSteps';
+import { sealDossier } from '../../../test/support/archiveSteps';
+import { fillField, findHeading, pressButton, selectOption } from '../../../test/support/controls';
+import { answerQuestion, renderDraft, selectMenuItem } from '../../../test/support/dossierSteps';
 
 test('a "no" at the scope check opens the refusal summary, with no identity step and no PDF', async () => {
   const { services } = await renderDraft(buildPreparedDraft());
@@ -66,7 +60,7 @@ test('dials 17 and opens the log of that call', async () => {
 
 test('gives the number to dial when the device cannot place the call', async () => {
   const { services } = await renderDraft(buildRefusedDraft());
-  jest.spyOn(services.linking, 'openUrl').mockRejectedValue(new Error('No phone app'));
+  services.failures.inject('linking.openUrl');
 
   await pressButton('Call 15');
 

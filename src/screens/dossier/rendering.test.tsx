@@ -1,5 +1,5 @@
 import { buildCertifiedDraft } from '../../../test/builders/dossiers';
-import { fillField, pressButton } from '../../../test/support/accountSteps';
+import { fillField, pressButton } from '../../../test/support/controls';
 import { renderDraft } from '../../../test/support/dossierSteps';
 
 const mockRenderedTexts = new Set<unknown>();

@@ -3,28 +3,28 @@ import { screen, userEvent } from '@testing-library/react-native';
 import {
   buildCertifiedDraft,
   buildDeceased,
+  buildDictation,
   buildDraftRecord,
   buildNurse,
   buildPreparedDraft,
 } from '../../../test/builders/dossiers';
-import { fillField, pressButton } from '../../../test/support/accountSteps';
-import {
-  findHeading,
-  renderDraft,
-  requestBlockedSeal,
-  selectMenuItem,
-  selectOption,
-} from '../../../test/support/dossierSteps';
+import { fillField, findHeading, pressButton, selectOption } from '../../../test/support/controls';
+import { renderDraft, requestBlockedSeal, selectMenuItem } from '../../../test/support/dossierSteps';
 
 const UNDECLARED = { certDeclMode: null, certDeclAt: null };
 const DEATH_AFTER_EXAMINATION = { deathTime: '2027-01-10T03:05:00+01:00' };
 
-test('lists the missing registry number and does not seal, while editing still works', async () => {
+test('lists the missing registry number and does not seal', async () => {
   await renderDraft(buildCertifiedDraft(), { nurse: buildNurse({ rpps: null }) });
 
   const sheet = await requestBlockedSeal();
   expect(sheet.getByRole('button', { name: 'Registry number (RPPS)' })).toBeOnTheScreen();
   expect(screen.queryByText('Seal this dossier?')).toBeNull();
+});
+
+test('still allows edits while the registry number is missing', async () => {
+  await renderDraft(buildCertifiedDraft(), { nurse: buildNurse({ rpps: null }) });
+  await requestBlockedSeal();
   await pressButton('Back to summary');
   await pressButton('Change, Name');
   await fillField('Birth surname', 'Durand');
@@ -95,19 +95,11 @@ test('lets the nurse seal times that she has checked', async () => {
 });
 
 test('blocks sealing until a pending dictation is discarded', async () => {
-  const dossier = buildCertifiedDraft();
-  const dictation = {
-    id: dossier.id,
-    recordedAt: dossier.createdAt,
-    durationMs: 8000,
-    failureCount: 4,
-    status: 'failed',
-  } as const;
-  await renderDraft({ ...buildDraftRecord(dossier), dictations: [dictation] });
+  await renderDraft({ ...buildDraftRecord(buildCertifiedDraft()), dictations: [buildDictation('failed')] });
 
   const sheet = await requestBlockedSeal();
-  await userEvent.press(sheet.getByRole('button', { name: /^(Discard|Delete)/ }));
-  await pressButton(/^(Discard|Delete)$/);
+  await userEvent.press(sheet.getByRole('button', { name: 'Discard the dictation' }));
+  await pressButton('Discard');
   await pressButton('Seal');
 
   expect(await findHeading('Seal this dossier?')).toBeOnTheScreen();

@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildPreparedDraft, buildSeal, DOSSIER_ID } from '../../../test/builders/dossiers';
+import { buildDossierId, buildPreparedDraft, buildSeal, DOSSIER_ID } from '../../../test/builders/dossiers';
 import { decryptAllFiles, PASSPHRASE } from '../../../test/builders/exports';
-import { fillField, openProfile, pressButton } from '../../../test/support/accountSteps';
+import { openProfile } from '../../../test/support/accountSteps';
+import { fillField, pressButton } from '../../../test/support/controls';
 import { createFakeServices, type FakeServices } from '../../../test/support/createFakeServices';
 import { renderApp } from '../../../test/support/renderApp';
-import { buildDossierId } from '../../../test/support/testDevice';
 
 async function openExport(services = createFakeServices()): Promise<FakeServices> {
   await renderApp({
@@ -22,10 +22,6 @@ async function submitPassphrase(passphrase = PASSPHRASE, confirmation = passphra
   await fillField('Passphrase', passphrase);
   await fillField('Confirm the passphrase', confirmation);
   await pressButton('Create the export');
-}
-
-function listCacheFiles({ files }: FakeServices): string[] {
-  return [...files.contents.keys()].filter((key) => key.startsWith('cache/'));
 }
 
 test('warns about the identifiers and the passphrase before exporting', async () => {
@@ -114,7 +110,7 @@ test('deletes the file when the screen closes', async () => {
 
   await pressButton('Done');
 
-  await waitFor(() => expect(listCacheFiles(services)).toEqual([]));
+  await waitFor(() => expect(services.files.listCacheKeys()).toEqual([]));
 });
 
 test('asks before leaving an export that was not saved', async () => {
@@ -138,7 +134,7 @@ test('returns to the filled form, with no file left, when cancelled', async () =
   finishPrinting(new Uint8Array(1));
 
   expect(await screen.findByLabelText('Passphrase')).toHaveDisplayValue(PASSPHRASE);
-  expect(listCacheFiles(services)).toEqual([]);
+  expect(services.files.listCacheKeys()).toEqual([]);
 });
 
 test('reports a full disk', async () => {

@@ -10,7 +10,8 @@ import {
   flipLastBit,
   PASSPHRASE,
 } from '../../../test/builders/exports';
-import { fillField, openProfile, pressButton } from '../../../test/support/accountSteps';
+import { openProfile } from '../../../test/support/accountSteps';
+import { fillField, pressButton } from '../../../test/support/controls';
 import { createFakeServices, type FakeServices } from '../../../test/support/createFakeServices';
 import { renderApp, type RenderAppOptions } from '../../../test/support/renderApp';
 

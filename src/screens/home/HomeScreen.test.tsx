@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPreparedDraft } from '../../../test/builders/dossiers';
-import { pressButton } from '../../../test/support/accountSteps';
+import { pressButton } from '../../../test/support/controls';
 import { renderApp } from '../../../test/support/renderApp';
 
 test('says that there is no dossier yet', async () => {

@@ -2,9 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter } from 'react-native';
 
 import { buildCertifiedDraft } from '../../../test/builders/dossiers';
-import { fillField, lockApp, openProfile, pressButton } from '../../../test/support/accountSteps';
+import { lockApp, openIdentityForm } from '../../../test/support/accountSteps';
+import { sealDossier } from '../../../test/support/archiveSteps';
+import { fillField, pressButton } from '../../../test/support/controls';
 import type { FakeServices } from '../../../test/support/createFakeServices';
-import { renderDraft, sealDossier } from '../../../test/support/dossierSteps';
+import { renderDraft } from '../../../test/support/dossierSteps';
 import { FAKE_ACCOUNT, renderApp } from '../../../test/support/renderApp';
 
 const exitApp = jest.spyOn(BackHandler, 'exitApp');
@@ -13,10 +15,9 @@ async function pressBackButton(): Promise<void> {
   await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
 }
 
-async function openProfileForm(): Promise<FakeServices> {
+async function renderIdentityForm(): Promise<FakeServices> {
   const { services } = await renderApp();
-  await openProfile();
-  await pressButton(/Claire Bonnet/);
+  await openIdentityForm();
   return services;
 }
 
@@ -42,7 +43,7 @@ test('closes a sheet and keeps its screen', async () => {
 });
 
 test('asks before discarding typed text', async () => {
-  await openProfileForm();
+  await renderIdentityForm();
   await fillField('Surname', 'Martin');
 
   await pressBackButton();
@@ -60,7 +61,7 @@ test('goes to Home from a dossier that was just sealed', async () => {
 });
 
 test('leaves the app from the lock', async () => {
-  await lockApp(await openProfileForm());
+  await lockApp(await renderIdentityForm());
 
   await pressBackButton();
 
@@ -68,7 +69,7 @@ test('leaves the app from the lock', async () => {
 });
 
 test('pops no screen under the lock', async () => {
-  const services = await openProfileForm();
+  const services = await renderIdentityForm();
   await lockApp(services);
   services.localAuthentication.isAccepted = true;
 

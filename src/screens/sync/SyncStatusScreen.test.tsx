@@ -1,10 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { AUTH_UID, buildPreparedDraft, buildSeal, DOSSIER_ID } from '../../../test/builders/dossiers';
-import { pressButton } from '../../../test/support/accountSteps';
+import {
+  AUTH_UID,
+  buildDossierId,
+  buildPreparedDraft,
+  buildSeal,
+  DOSSIER_ID,
+} from '../../../test/builders/dossiers';
+import { pressButton } from '../../../test/support/controls';
 import { createFakeServices, type FakeServices } from '../../../test/support/createFakeServices';
 import { renderApp } from '../../../test/support/renderApp';
-import { buildDossierId } from '../../../test/support/testDevice';
 
 /** The profile, a draft and a seal wait for the network. */
 async function renderOfflineApp(): Promise<FakeServices> {

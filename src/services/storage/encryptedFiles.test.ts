@@ -1,14 +1,12 @@
-import { buildFrozenDossier, DOSSIER_ID, SEALED_AT } from '../../../test/builders/dossiers';
 import {
-  addOwnDraft,
-  buildDossierId,
-  closeAccounts,
-  createTestDevice,
-  startAccount,
-} from '../../../test/support/testDevice';
+  buildDictation,
+  buildFrozenDossier,
+  DICTATION_ID,
+  DOSSIER_ID,
+} from '../../../test/builders/dossiers';
+import { addOwnDraft, closeAccounts, createTestDevice, startAccount } from '../../../test/support/testDevice';
 import { encodeUtf8 } from '../../utils/encoding/bytes';
 
-const AUDIO_ID = buildDossierId(9);
 const AUDIO = encodeUtf8('clear audio');
 
 afterEach(closeAccounts);
@@ -17,10 +15,10 @@ async function startWithDictation() {
   const device = createTestDevice();
   const store = await startAccount(device);
   const dossier = addOwnDraft(store);
-  await store.actions.writeEncryptedFile('audio', AUDIO_ID, AUDIO);
+  await store.actions.writeEncryptedFile('audio', DICTATION_ID, AUDIO);
   store.actions.updateDraft(DOSSIER_ID, (record) => ({
     ...record,
-    dictations: [{ id: AUDIO_ID, recordedAt: SEALED_AT, durationMs: 900, failureCount: 0, status: 'queued' }],
+    dictations: [buildDictation('queued')],
   }));
   return { device, store, dossier };
 }
@@ -30,7 +28,7 @@ test('reads the audio of a draft back after a restart', async () => {
 
   const { actions } = await startAccount(device);
 
-  expect(await actions.readEncryptedFile('audio', AUDIO_ID)).toEqual(AUDIO);
+  expect(await actions.readEncryptedFile('audio', DICTATION_ID)).toEqual(AUDIO);
 });
 
 test('writes no clear bytes', async () => {

@@ -1,7 +1,12 @@
-import { AUTH_UID, buildFrozenDossier, buildNurse, DOSSIER_ID } from '../../../test/builders/dossiers';
+import {
+  AUTH_UID,
+  buildDossierId,
+  buildFrozenDossier,
+  buildNurse,
+  DOSSIER_ID,
+} from '../../../test/builders/dossiers';
 import {
   addOwnDraft,
-  buildDossierId,
   closeAccounts,
   createTestDevice,
   editContext,

@@ -1,29 +1,26 @@
-import { AUTH_UID, buildCertifiedDraft, buildSeal, DOSSIER_ID } from '../../../test/builders/dossiers';
+import {
+  alterSeal,
+  AUTH_UID,
+  buildCertifiedDraft,
+  buildDossierId,
+  buildSeal,
+  DOSSIER_ID,
+} from '../../../test/builders/dossiers';
 import { createFakeBackend, type FakeBackend } from '../../../test/fakes/fakeBackend';
 import { interceptCalls } from '../../../test/support/interceptCalls';
 import {
-  buildDossierId,
   closeAccounts,
   createTestDevice,
   sealOwnDraft,
   startAccount,
 } from '../../../test/support/testDevice';
-import type { Seal } from '../../utils/seal/seal';
 
 afterEach(closeAccounts);
-
-function setServerSeal({ documents }: FakeBackend, dossierId: string, seal: Seal): void {
-  documents.seals.set(dossierId, { dossierId, authUid: AUTH_UID, supersededToken: null, seal });
-}
-
-function alterSeal(seal: Seal): Seal {
-  return { ...seal, sealedContent: seal.sealedContent.replace('Delorme', 'Delorne') };
-}
 
 function createBackendWithFiveSeals(): FakeBackend {
   const backend = createFakeBackend({ pageSize: 2 });
   for (const id of [1, 2, 3, 4, 5].map(buildDossierId))
-    setServerSeal(backend, id, buildSeal(buildCertifiedDraft({ id })));
+    backend.setSeal(id, buildSeal(buildCertifiedDraft({ id })));
   return backend;
 }
 
@@ -76,7 +73,7 @@ test('restores a seal without its identifiers', async () => {
 
 test('shows an altered server seal as altered, without its content', async () => {
   const device = createTestDevice();
-  setServerSeal(device.backend, DOSSIER_ID, alterSeal(buildSeal()));
+  device.backend.setSeal(DOSSIER_ID, alterSeal(buildSeal()));
   const store = await startAccount(device);
 
   await store.actions.loadArchive();
@@ -87,7 +84,7 @@ test('shows an altered server seal as altered, without its content', async () =>
 
 test('shows as altered an intact seal that was moved to another dossier', async () => {
   const device = createTestDevice();
-  setServerSeal(device.backend, buildDossierId(2), buildSeal());
+  device.backend.setSeal(buildDossierId(2), buildSeal());
 
   const { actions } = await startAccount(device);
 
@@ -98,7 +95,7 @@ test('never replaces a good local seal with an altered one', async () => {
   const device = createTestDevice();
   const store = await startAccount(device);
   const seal = await sealOwnDraft(store);
-  setServerSeal(device.backend, DOSSIER_ID, alterSeal(seal));
+  device.backend.setSeal(DOSSIER_ID, alterSeal(seal));
 
   await store.actions.syncNow();
 
@@ -109,7 +106,7 @@ test('stops reporting as refused a seal that it finds on the server', async () =
   const device = createTestDevice();
   device.backend.setRole(AUTH_UID, false);
   const store = await startAccount(device);
-  setServerSeal(device.backend, DOSSIER_ID, await sealOwnDraft(store));
+  device.backend.setSeal(DOSSIER_ID, await sealOwnDraft(store));
 
   await store.actions.syncNow();
 

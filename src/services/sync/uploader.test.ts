@@ -1,14 +1,8 @@
-import {
-  AUTH_UID,
-  buildCertifiedDraft,
-  buildSeal,
-  DOSSIER_ID,
-  SEALED_AT,
-} from '../../../test/builders/dossiers';
+import { buildCorrectionDraft } from '../../../test/builders/archive';
+import { AUTH_UID, buildDossierId, buildSeal, DOSSIER_ID } from '../../../test/builders/dossiers';
 import { interceptCalls } from '../../../test/support/interceptCalls';
 import {
   addOwnDraft,
-  buildDossierId,
   closeAccounts,
   createTestDevice,
   sealOwnDraft,
@@ -87,12 +81,7 @@ test('publishes a correction after its original', async () => {
   const device = createTestDevice();
   const { actions } = await startAccount(device);
   const original = buildSeal();
-  const correction = buildCertifiedDraft({
-    id: buildDossierId(2),
-    supersededToken: original.verifyToken,
-    supersededSealedAt: SEALED_AT,
-    correctionReason: 'Nom mal orthographié',
-  });
+  const correction = buildCorrectionDraft(original);
   await actions.importSeal(buildSeal(correction));
   await actions.importSeal(original);
 

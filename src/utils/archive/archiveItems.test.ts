@@ -4,8 +4,7 @@ import {
   buildToken,
   readSealContent,
 } from '../../../test/builders/archive';
-import { buildSeal } from '../../../test/builders/dossiers';
-import { buildDossierId } from '../../../test/support/testDevice';
+import { buildDossierId, buildSeal } from '../../../test/builders/dossiers';
 import { type ArchiveEntry, buildArchiveEntry } from './archiveEntry';
 import { linkArchiveEntries } from './archiveItems';
 import { buildArchiveRows, listArchivePeriods } from './archiveRows';

@@ -1,12 +1,12 @@
 import { buildCorrectionDraft, CORRECTED_AT, readSealContent } from '../../../test/builders/archive';
 import {
   buildCertifiedDraft,
+  buildDossierId,
   buildDraftRecord,
   buildNurse,
   buildSeal,
   DEVICE_ID,
 } from '../../../test/builders/dossiers';
-import { buildDossierId } from '../../../test/support/testDevice';
 import { draftDossierSchema } from '../dossier/schema';
 import { listMissingItems } from '../seal/v1/requirements';
 import { createCorrectionDraft, findOpenCorrection } from './correction';

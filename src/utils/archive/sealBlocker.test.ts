@@ -1,13 +1,14 @@
 import { buildEntry, buildToken } from '../../../test/builders/archive';
 import {
   buildCertifiedDraft,
+  buildDictation,
   buildDoctorCalledDraft,
+  buildDossierId,
   buildDraftRecord,
   buildFrozenDossier,
   buildNurse,
   SEALED_AT,
 } from '../../../test/builders/dossiers';
-import { buildDossierId } from '../../../test/support/testDevice';
 import { linkArchiveEntries } from './archiveItems';
 import { findSealBlocker, listSealWarnings } from './sealBlocker';
 
@@ -28,14 +29,7 @@ test('blocks a draft with a missing item', () => {
 });
 
 test('blocks a draft whose dictation awaits its transcript', () => {
-  const dictation = {
-    id: buildDossierId(5),
-    recordedAt: SEALED_AT,
-    durationMs: 1,
-    failureCount: 0,
-    status: 'queued',
-  } as const;
-  const record = { ...buildDraftRecord(buildCertifiedDraft()), dictations: [dictation] };
+  const record = { ...buildDraftRecord(buildCertifiedDraft()), dictations: [buildDictation('queued')] };
 
   expect(findSealBlocker(record, buildNurse(), [])).toBe('pendingDictation');
 });

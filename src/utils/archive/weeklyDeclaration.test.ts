@@ -1,8 +1,19 @@
-import { buildEntry, buildToken, CORRECTED_AT } from '../../../test/builders/archive';
-import { buildDossierId } from '../../../test/support/testDevice';
-import type { ArchiveEntry } from './archiveEntry';
+import { buildEntry, buildToken, CORRECTED_AT, readSealContent } from '../../../test/builders/archive';
+import {
+  buildDoctorCalledDraft,
+  buildDossierId,
+  buildRefusedDraft,
+  buildSeal,
+} from '../../../test/builders/dossiers';
+import { buildArchiveEntry, type ArchiveEntry } from './archiveEntry';
 import { linkArchiveEntries } from './archiveItems';
 import { filterCertificationsByWeek, getIsoWeek, listCertifications } from './weeklyDeclaration';
+
+const WITHDRAWN_DECLARATION = {
+  certDeclMode: 'paper',
+  certDeclAt: '2027-01-10T03:18:00+01:00',
+  declarationWithdrawnAt: '2027-01-10T03:19:00+01:00',
+} as const;
 
 function listDeclaredIds(entries: ArchiveEntry[], isoDate = '2027-01-10') {
   const certifications = listCertifications(linkArchiveEntries(entries));
@@ -37,9 +48,14 @@ test('counts a Sunday night in Guadeloupe in its local week', () => {
   expect(listDeclaredIds([buildEntry(1, { certDeclAt: '2027-01-10T23:30:00-04:00' })])).toHaveLength(1);
 });
 
-test.each(['refused', 'doctor_called'] as const)('does not count the outcome %s', (outcome) => {
-  expect(listDeclaredIds([buildEntry(1, { outcome, certDeclAt: null })])).toEqual([]);
-});
+test.each([buildRefusedDraft(WITHDRAWN_DECLARATION), buildDoctorCalledDraft(WITHDRAWN_DECLARATION)])(
+  'does not count the outcome $outcome, even after a withdrawn declaration',
+  (draft) => {
+    const seal = buildSeal(draft);
+
+    expect(listDeclaredIds([buildArchiveEntry(draft.id, seal, readSealContent(seal))])).toEqual([]);
+  },
+);
 
 test('counts a corrected dossier once, in the week of its certificate', () => {
   const entries = [buildEntry(1), buildEntry(2, { supersededToken: buildToken(1) }, CORRECTED_AT)];

@@ -1,10 +1,11 @@
 import { buildCertifiedDraft, buildDoctorCalledDraft, buildNurse } from '../../../test/builders/dossiers';
 import { createI18n } from '../../locales/createI18n';
+import type { DraftDossier } from '../dossier/schema';
 import { buildCopySheet } from './copySheet';
 
 const { t } = createI18n('en');
 
-function listFields(dossier) {
+function listFields(dossier: DraftDossier) {
   return buildCopySheet(dossier, buildNurse(), t).flatMap((group) =>
     group.fields.map((field) => [t(field.labelKey), field.value]),
   );

@@ -33,13 +33,13 @@ const NOISES: [string, (zone: string) => string][] = [
   ['digits for letters', (zone) => zone.replaceAll('S', '5').replaceAll('I', '1')],
 ];
 
-function parse(text: string) {
+function parseText(text: string) {
   return parseIdDocumentText(text, CURRENT_DATE);
 }
 
 describe.each(DOCUMENTS)('the zone of $name', ({ zone, documentType, idNumber }) => {
   test.each(NOISES)('is read with %s', (_, addNoise) => {
-    expect(parse(addNoise(zone))).toMatchObject({
+    expect(parseText(addNoise(zone))).toMatchObject({
       ...PERSON,
       documentType,
       idNumber,
@@ -48,7 +48,7 @@ describe.each(DOCUMENTS)('the zone of $name', ({ zone, documentType, idNumber })
   });
 
   test('gives no birth date when its check digit fails', () => {
-    expect(parse(zone.replace('340304', '340305'))).toMatchObject({
+    expect(parseText(zone.replace('340304', '340305'))).toMatchObject({
       birthDate: null,
       hasValidCheckDigits: false,
     });
@@ -57,12 +57,12 @@ describe.each(DOCUMENTS)('the zone of $name', ({ zone, documentType, idNumber })
   test('gives no number when its check digit fails', () => {
     const text = zone.replace(idNumber, `${idNumber.slice(0, -1)}9`);
 
-    expect(parse(text)).toMatchObject({ idNumber: null, hasValidCheckDigits: false });
+    expect(parseText(text)).toMatchObject({ idNumber: null, hasValidCheckDigits: false });
   });
 });
 
 test('gives no name from an old card whose composite check digit fails', () => {
-  expect(parse(buildOldCardZone().replace('SPECIMEN', 'SPECIMEM'))?.surname).toBeNull();
+  expect(parseText(buildOldCardZone().replace('SPECIMEN', 'SPECIMEM'))?.surname).toBeNull();
 });
 
 test.each([
@@ -77,12 +77,12 @@ test.each([
   ['34<<<<', '1934'],
   ['3403<<', '1934-03'],
 ])('resolves the birth digits %s to %s', (birthDigits, birthDate) => {
-  expect(parse(buildCardZone({ birthDigits }))?.birthDate).toBe(birthDate);
+  expect(parseText(buildCardZone({ birthDigits }))?.birthDate).toBe(birthDate);
 });
 
 test("does not read a child's printed birth date as a centenarian's", () => {
   expect(
-    parse(`Né(e) le : 01.06.2020\n${buildOldCardZone({ birthDigits: '200601' })}`)?.birthDate,
+    parseText(`Né(e) le : 01.06.2020\n${buildOldCardZone({ birthDigits: '200601' })}`)?.birthDate,
   ).toBeNull();
 });
 
@@ -90,7 +90,7 @@ test.each([
   ['an old card', OLD_CARD_TEXT, 'HÉLÈNE MARIE'],
   ['both sides of a recent card', `${CARD_FRONT_TEXT}\n${buildCardZone()}`, 'Hélène Marie'],
 ])('takes accents, usage name and birthplace from the labels of %s', (_, text, firstNames) => {
-  expect(parse(text)).toMatchObject({
+  expect(parseText(text)).toMatchObject({
     surname: 'SPÉCIMEN',
     firstNames,
     usageName: 'EXEMPLE',
@@ -101,24 +101,24 @@ test.each([
 test("reads a passport's numbered labels", () => {
   const labels = 'Nom/Surname (1)\nSPÉCIMEN\nLieu de naissance/Place of birth (6)\nORAN (ALGÉRIE)';
 
-  expect(parse(`${labels}\n${buildPassportZone()}`)).toMatchObject({
+  expect(parseText(`${labels}\n${buildPassportZone()}`)).toMatchObject({
     surname: 'SPÉCIMEN',
     birthCity: 'ORAN (ALGÉRIE)',
   });
 });
 
 test('does not take the next label for the value of an empty one', () => {
-  expect(parse(CARD_FRONT_TEXT.replace('EXEMPLE\n', ''))?.usageName).toBeNull();
+  expect(parseText(CARD_FRONT_TEXT.replace('EXEMPLE\n', ''))?.usageName).toBeNull();
 });
 
 test("ignores the labels of another person's card", () => {
   const text = `${CARD_FRONT_TEXT}\n${buildCardZone({ firstNames: ['PAUL'] })}`;
 
-  expect(parse(text)).toMatchObject({ firstNames: 'PAUL', usageName: null, birthCity: null });
+  expect(parseText(text)).toMatchObject({ firstNames: 'PAUL', usageName: null, birthCity: null });
 });
 
 test('reads only unchecked names from the front of a recent card', () => {
-  expect(parse(CARD_FRONT_TEXT)).toMatchObject({
+  expect(parseText(CARD_FRONT_TEXT)).toMatchObject({
     surname: 'SPÉCIMEN',
     birthDate: null,
     hasValidCheckDigits: false,
@@ -129,11 +129,11 @@ describe('first names that the zone cuts', () => {
   const zone = buildOldCardZone({ firstNames: ['JEANNE', 'MARGUERITE'] });
 
   test('are flagged', () => {
-    expect(parse(zone)).toMatchObject({ firstNames: 'JEANNE MARGUE', mayBeTruncated: true });
+    expect(parseText(zone)).toMatchObject({ firstNames: 'JEANNE MARGUE', mayBeTruncated: true });
   });
 
   test('are completed by their label', () => {
-    expect(parse(`Prénom(s) : JEANNE, MARGUERITE\n${zone}`)).toMatchObject({
+    expect(parseText(`Prénom(s) : JEANNE, MARGUERITE\n${zone}`)).toMatchObject({
       firstNames: 'JEANNE MARGUERITE',
       mayBeTruncated: false,
     });
@@ -141,7 +141,7 @@ describe('first names that the zone cuts', () => {
 });
 
 test('returns null for text that is not an ID document', () => {
-  expect(parse('Ordonnance\nParacétamol 1000 mg, 3 fois par jour pendant 5 jours')).toBeNull();
+  expect(parseText('Ordonnance\nParacétamol 1000 mg, 3 fois par jour pendant 5 jours')).toBeNull();
 });
 
 test('never throws on arbitrary text', () => {
@@ -156,7 +156,7 @@ test('never throws on arbitrary text', () => {
   );
 
   fc.assert(
-    fc.property(texts, (text) => expect(() => parse(text)).not.toThrow()),
+    fc.property(texts, (text) => expect(() => parseText(text)).not.toThrow()),
     { seed: 1, numRuns: 2000 },
   );
 });
@@ -177,7 +177,7 @@ test('never reads a different birth date after one character is changed, lost or
       const zone = buildZone({ birthDigits });
       const index = zone.lastIndexOf(birthDigits) + offset;
       const text = zone.slice(0, index) + zone.slice(index).replace(/./s, replacement);
-      expect([birthDate, null]).toContain(parse(text)?.birthDate ?? null);
+      expect([birthDate, null]).toContain(parseText(text)?.birthDate ?? null);
     },
   );
 

@@ -1,4 +1,10 @@
-import { buildFrozenDossier, buildRefusedDraft, buildSeal, SEALED_AT } from '../../../test/builders/dossiers';
+import {
+  alterSeal,
+  buildFrozenDossier,
+  buildRefusedDraft,
+  buildSeal,
+  SEALED_AT,
+} from '../../../test/builders/dossiers';
 import { serializeCanonicalJson } from './canonicalJson';
 import { computeFingerprint } from './fingerprint';
 import { checkSeal, createSeal, parseSealedContent } from './seal';
@@ -12,7 +18,7 @@ test('gives a refusal no attestation fingerprint', () => {
 });
 
 test.each([
-  ['sealedContent', buildSeal().sealedContent.replace('Delorme', 'Delorne')],
+  ['sealedContent', alterSeal(buildSeal()).sealedContent],
   ['sealedAt', '2027-01-10T03:22:00+01:00'],
   ['fingerprint', '0'.repeat(64)],
   ['attestationFingerprint', '0'.repeat(64)],
@@ -22,12 +28,9 @@ test.each([
 });
 
 test('reports content rewritten together with its fingerprint as altered', () => {
-  const seal = buildSeal();
-  const sealedContent = seal.sealedContent.replace('Delorme', 'Delorne');
+  const seal = alterSeal(buildSeal());
 
-  expect(checkSeal({ ...seal, sealedContent, fingerprint: computeFingerprint(sealedContent) }).status).toBe(
-    'altered',
-  );
+  expect(checkSeal({ ...seal, fingerprint: computeFingerprint(seal.sealedContent) }).status).toBe('altered');
 });
 
 test('reports an intact seal of a later format version as unsupported', () => {

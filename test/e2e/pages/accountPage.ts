@@ -1,22 +1,11 @@
-import type { Locator, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 import type { Credentials } from '../../../dev/emulators/createEmulatorAccount';
 import { SIGNATURE_HEIGHT, SIGNATURE_WIDTH } from '../../../src/utils/seal/v1/signer';
 import { parseStroke } from '../../../src/utils/signature/strokes';
 import { buildSignatureStrokes } from '../../builders/dossiers';
-import { waitForEmail } from '../../support/inbox';
-
-export function getButton(page: Page, name: string | RegExp): Locator {
-  return page.getByRole('button', { name, exact: true });
-}
-
-export function getField(page: Page, label: string): Locator {
-  return page.getByLabel(label, { exact: true });
-}
-
-export async function waitForHeading(page: Page, name: string): Promise<void> {
-  await page.getByRole('heading', { name }).waitFor();
-}
+import { waitForSignInCode } from '../../support/inbox';
+import { getButton, getField } from './controls';
 
 export async function signInWithPassword(page: Page, { email, password }: Credentials): Promise<void> {
   await getField(page, 'Adresse e-mail').fill(email);
@@ -28,10 +17,7 @@ export async function signInWithPassword(page: Page, { email, password }: Creden
 export async function requestCode(page: Page, email: string, buttonName: string | RegExp): Promise<string> {
   await getField(page, 'Adresse e-mail').fill(email);
   await getButton(page, buttonName).click();
-  const { text } = await waitForEmail(email);
-  const code = /\b\d{8}\b/.exec(text)?.[0];
-  if (code === undefined) throw new Error(`The email to ${email} holds no 8-digit code`);
-  return code;
+  return waitForSignInCode(email);
 }
 
 export async function submitCode(page: Page, code: string): Promise<void> {
@@ -65,6 +51,14 @@ export async function drawSignature(page: Page, strokes = buildSignatureStrokes(
     }
     await page.mouse.up();
   }
+}
+
+/** Fills both steps of the setup that follows a first sign-in. */
+export async function completeProfileSetup(page: Page): Promise<void> {
+  await fillIdentity(page);
+  await getButton(page, 'Continuer').click();
+  await drawSignature(page);
+  await getButton(page, 'Terminer').click();
 }
 
 export async function openProfile(page: Page): Promise<void> {

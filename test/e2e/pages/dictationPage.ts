@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { getButton } from './accountPage';
+import { getButton } from './controls';
 
 /** Starts a recording and waits until it has lasted one second. */
 export async function startDictation(page: Page): Promise<void> {

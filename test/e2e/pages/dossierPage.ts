@@ -1,31 +1,14 @@
-import type { Locator, Page } from 'playwright-core';
+import type { Page } from 'playwright-core';
 
 import { domain } from '../../../src/locales/fr/domain';
 import { CONDITION_KEYS, type ConditionKey, type Outcome } from '../../../src/utils/seal/v1/dossier';
-import { getButton, waitForHeading } from './accountPage';
-import { confirmSeal, openSealConfirmation } from './sealPage';
+import { getButton, getTextField, selectOption, waitForHeading } from './controls';
 
 const OUTCOME_OPTIONS: Record<Outcome, RegExp> = {
   certified: /^Certifier le décès/,
   doctor_called: /^Appeler un médecin/,
   refused: /^Refuser/,
 };
-
-/** Earlier steps stay mounted below the current one; a query by role skips them. */
-export function getTextField(page: Page, name: string): Locator {
-  return page.getByRole('textbox', { name, exact: true });
-}
-
-export function getVisibleText(page: Page, text: string | RegExp): Locator {
-  return page.getByText(text).filter({ visible: true });
-}
-
-export async function selectOption(page: Page, question: string, option: string | RegExp): Promise<void> {
-  await page
-    .getByRole('radiogroup', { name: question })
-    .getByRole('radio', { name: option, exact: true })
-    .click();
-}
 
 export async function continueToNextStep(page: Page): Promise<void> {
   await getButton(page, 'Continuer').click();
@@ -39,7 +22,7 @@ export async function createDossier(page: Page): Promise<void> {
 /** Opens a draft from Home. The builders' drafts are in Saint-Flour. */
 export async function openDraft(page: Page, rowName: RegExp = /^Saint-Flour/): Promise<void> {
   await getButton(page, rowName).click();
-  await page.getByRole('button', { name: 'Retour', exact: true }).waitFor();
+  await getButton(page, 'Retour').waitFor();
 }
 
 export async function selectMenuItem(page: Page, name: string): Promise<void> {
@@ -142,16 +125,6 @@ export async function fillHandovers(page: Page): Promise<void> {
 
 export async function declareCertificate(page: Page): Promise<void> {
   await selectOption(page, 'Avez-vous établi le certificat', /^Oui, par voie électronique/);
-}
-
-export async function requestSeal(page: Page): Promise<void> {
-  await getButton(page, 'Sceller le dossier').click();
-}
-
-/** Goes from the summary to the sealed screen. */
-export async function sealDossier(page: Page): Promise<void> {
-  await openSealConfirmation(page);
-  await confirmSeal(page);
 }
 
 /** Goes from Home to the summary of a complete certification. `enterIdentity` replaces the typed identity. */

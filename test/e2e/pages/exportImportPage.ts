@@ -2,7 +2,8 @@ import type { Page } from 'playwright-core';
 
 import { PASSPHRASE } from '../../builders/exports';
 import type { PreviewPage, SharedFile } from '../support/previewPage';
-import { getButton, getField, openProfile } from './accountPage';
+import { openProfile } from './accountPage';
+import { getButton, getField } from './controls';
 
 export async function openExport(page: Page): Promise<void> {
   await openProfile(page);

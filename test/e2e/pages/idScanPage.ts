@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { getButton, waitForHeading } from './accountPage';
+import { getButton, getTextField, waitForHeading } from './controls';
 
 export async function openIdScan(page: Page): Promise<void> {
   await getButton(page, 'Scanner une pièce d’identité').click();
@@ -16,7 +16,7 @@ export async function showSpecimen(
 }
 
 export async function showRecognizedText(page: Page, text: string): Promise<void> {
-  await page.getByRole('textbox', { name: 'Recognised text' }).fill(text);
+  await getTextField(page, 'Recognised text').fill(text);
 }
 
 export async function acceptScan(page: Page): Promise<void> {

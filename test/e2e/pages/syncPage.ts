@@ -1,5 +1,7 @@
 import type { Locator, Page } from 'playwright-core';
 
+import { waitForHeading } from './controls';
+
 export function getSyncBadge(page: Page, status: string): Locator {
   return page.getByRole('button', { name: `Synchronisation\u00a0: ${status}` });
 }
@@ -11,5 +13,5 @@ export async function waitUntilSynced(page: Page): Promise<void> {
 
 export async function openSyncStatus(page: Page, status: string): Promise<void> {
   await getSyncBadge(page, status).click();
-  await page.getByRole('heading', { name: 'Synchronisation' }).waitFor();
+  await waitForHeading(page, 'Synchronisation');
 }

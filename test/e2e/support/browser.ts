@@ -35,8 +35,8 @@ export async function createPage(options: BrowserContextOptions = {}): Promise<P
     timezoneId: 'Europe/Paris',
     reducedMotion: 'reduce',
     permissions: ['clipboard-read', 'clipboard-write'],
+    locale: 'fr-FR',
     ...options,
-    locale: options.locale ?? 'fr-FR',
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
   const page = await context.newPage();

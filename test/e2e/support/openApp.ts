@@ -21,7 +21,6 @@ const DEFAULT_TIME = '2027-01-10T03:25:00+01:00';
 export interface PhoneOptions {
   device?: Partial<DeviceSettings>;
   time?: string;
-  locale?: string;
 }
 
 export interface AppOptions extends PhoneOptions {
@@ -32,14 +31,12 @@ export interface AppOptions extends PhoneOptions {
   drafts?: (DraftDossier | DraftRecord)[];
   /** Each gets a new id, belongs to the account, and is sealed. */
   sealedDrafts?: DraftDossier[];
-  /** Stored as given. */
-  seals?: Seal[];
 }
 
 export interface SignedInApp extends PreviewPage {
   account: EmulatorAccount;
   drafts: DraftDossier[];
-  /** `seals`, then the seals of `sealedDrafts`. */
+  /** The seals of `sealedDrafts`. */
   seals: Seal[];
 }
 
@@ -56,8 +53,8 @@ async function loadPreview(page: Page): Promise<void> {
 }
 
 async function openPreview(options: PhoneOptions, signIn?: PreviewSetup['signIn']): Promise<PreviewPage> {
-  const { device, time = DEFAULT_TIME, locale } = options;
-  const page = await createPage({ locale });
+  const { device, time = DEFAULT_TIME } = options;
+  const page = await createPage();
   let isFirstLoad = true;
   await page.exposeFunction('takePreviewSetup', (): PreviewSetup | null => {
     if (!isFirstLoad) return null;
@@ -88,8 +85,7 @@ export async function openApp(options: AppOptions = {}): Promise<SignedInApp> {
   const drafts = (options.drafts ?? [])
     .map(toDraftRecord)
     .map((record) => ({ ...record, dossier: assignDraft(record.dossier) }));
-  const newSeals = (options.sealedDrafts ?? []).map((draft) => buildSeal(assignDraft(draft), nurse));
-  const seals = [...(options.seals ?? []), ...newSeals];
+  const seals = (options.sealedDrafts ?? []).map((draft) => buildSeal(assignDraft(draft), nurse));
   const seed = { nurse: options.nurse === null ? null : nurse, drafts, seals };
   const previewPage = await openPreview(options, { credentials: account, seed });
   return { ...previewPage, account, drafts: drafts.map((record) => record.dossier), seals };

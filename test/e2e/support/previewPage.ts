@@ -19,8 +19,6 @@ export interface PreviewPage {
   reload(): Promise<void>;
   waitForSharedFile(shareFile: () => Promise<void>): Promise<SharedFile>;
   pickFile(bytes: Uint8Array, openPicker: () => Promise<void>): Promise<void>;
-  readClipboard(): Promise<string>;
-  readSharedTexts(): Promise<string[]>;
   readOpenedUrls(): Promise<string[]>;
 }
 
@@ -55,8 +53,6 @@ export function createPreviewPage(page: Page): PreviewPage {
         buffer: Buffer.from(bytes),
       });
     },
-    readClipboard: () => page.evaluate(() => navigator.clipboard.readText()),
-    readSharedTexts: () => page.evaluate(() => window.egard.outputLog.sharedTexts),
-    readOpenedUrls: () => page.evaluate(() => window.egard.outputLog.openedUrls),
+    readOpenedUrls: () => page.evaluate(() => window.egard.openedUrls),
   };
 }

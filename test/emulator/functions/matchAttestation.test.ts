@@ -2,11 +2,11 @@ import { adminFirestore } from '../../../dev/emulators/admin';
 import { attestation } from '../../../src/locales/fr/attestation';
 import { input } from '../../../src/locales/fr/input';
 import { verification } from '../../../src/locales/fr/verification';
+import { buildCorrectionDraft } from '../../builders/archive';
 import { buildDeceased, buildDoctorCalledDraft, buildRefusedDraft } from '../../builders/dossiers';
 import { createSignedInAccount, type SignedInAccount } from '../../support/server/callFunction';
 import {
   alterStoredSurname,
-  buildCorrectionDraft,
   buildOwnSeal,
   type OwnSeal,
   publishNewSeal,

@@ -1,7 +1,7 @@
 import { adminFirestore } from '../../../dev/emulators/admin';
+import { buildCorrectionDraft } from '../../builders/archive';
 import { createSignedInAccount, type SignedInAccount } from '../../support/server/callFunction';
 import {
-  buildCorrectionDraft,
   buildOwnSeal,
   callPublishSeal,
   fetchSealAnswer,
@@ -78,7 +78,7 @@ test('refuses to supersede the seal of another nurse', async () => {
 
 test('refuses a correction that misstates the date of its original', async () => {
   const original = await publishNewSeal(nurse);
-  const draft = buildCorrectionDraft({ ...original, sealedAt: '2026-12-24T10:00:00+01:00' });
+  const draft = buildCorrectionDraft(original, { supersededSealedAt: '2026-12-24T10:00:00+01:00' });
 
   const { refusalReason } = await callPublishSeal(nurse, buildOwnSeal(nurse, draft));
 

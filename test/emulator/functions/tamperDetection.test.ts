@@ -5,10 +5,10 @@ import { serializeCanonicalJson } from '../../../src/utils/seal/canonicalJson';
 import { computeFingerprint } from '../../../src/utils/seal/fingerprint';
 import { sealContentSchema } from '../../../src/utils/seal/v1/content';
 import { dossierDataSchema } from '../../../src/utils/seal/v1/dossier';
+import { buildCorrectionDraft } from '../../builders/archive';
 import { createSignedInAccount, type SignedInAccount } from '../../support/server/callFunction';
 import {
   alterStoredSurname,
-  buildCorrectionDraft,
   fetchSealAnswer,
   type OwnSeal,
   publishNewSeal,

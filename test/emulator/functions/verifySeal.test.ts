@@ -1,10 +1,10 @@
 import { VERIFICATION_BASE_URL } from '../../../dev/emulators/config';
 import { verification as englishStrings } from '../../../src/locales/en/verification';
 import { verification as frenchStrings } from '../../../src/locales/fr/verification';
+import { buildCorrectionDraft } from '../../builders/archive';
 import { buildDoctorCalledDraft, buildRefusedDraft, SEALED_AT } from '../../builders/dossiers';
 import { createSignedInAccount, type SignedInAccount } from '../../support/server/callFunction';
 import {
-  buildCorrectionDraft,
   buildOwnSeal,
   fetchSealAnswer,
   type OwnSeal,

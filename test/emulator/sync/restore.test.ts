@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { adminFirestore } from '../../../dev/emulators/admin';
 import type { EmulatorAccount } from '../../../dev/emulators/createEmulatorAccount';
-import { buildNurse } from '../../builders/dossiers';
+import { alterSeal, buildNurse } from '../../builders/dossiers';
 import { createAccount } from '../../support/accounts';
 import { addOwnDraft, closeAccounts, sealOwnDraft, startAccount } from '../../support/testDevice';
 import { createEmulatorDevice } from './emulatorDevice';
@@ -127,9 +127,7 @@ test.each<[string, (sealed: SealedAccount) => Promise<unknown>]>([
   [
     'its content is changed',
     ({ dossierId, seal }) =>
-      adminFirestore
-        .doc(`dossiers/${dossierId}`)
-        .update({ sealedContent: seal.sealedContent.replace('Delorme', 'Durand') }),
+      adminFirestore.doc(`dossiers/${dossierId}`).update({ sealedContent: alterSeal(seal).sealedContent }),
   ],
   ['its dossier is deleted', ({ dossierId }) => adminFirestore.doc(`dossiers/${dossierId}`).delete()],
   [

@@ -10,6 +10,7 @@ import type { FailureInjector } from './failureInjector';
 export interface FakeFiles extends FileService {
   /** File contents by `<root>/<path>`. */
   contents: Map<string, Uint8Array>;
+  listCacheKeys(): string[];
 }
 
 export interface FakeDocumentPicker extends DocumentPicker {
@@ -34,6 +35,7 @@ export function createFakeFiles(failures: FailureInjector): FakeFiles {
   const listKeys = (prefix: string): string[] => [...contents.keys()].filter((key) => key.startsWith(prefix));
   return {
     contents,
+    listCacheKeys: () => listKeys('cache/'),
     async readFile(location) {
       return contents.get(getFileKey(location))?.slice() ?? null;
     },

@@ -1,21 +1,21 @@
+import { randomUUID } from 'node:crypto';
+
 import { adminAuth, adminFirestore } from '../../../dev/emulators/admin';
 import { buildPreparedDraft } from '../../builders/dossiers';
 import {
   drawSignature,
   fillIdentity,
-  getButton,
-  getField,
   openProfile,
   requestCode,
   signInWithPassword,
   submitCode,
-  waitForHeading,
 } from '../../e2e/pages/accountPage';
+import { getButton, getField, waitForHeading } from '../../e2e/pages/controls';
 import { openApp, openSignedOutApp } from '../../e2e/support/openApp';
 import { createAccount } from '../../support/accounts';
-import type { Camera } from '../camera';
+import type { ScreenshotWriter } from '../screenshotWriter';
 
-export async function captureSignIn({ captureScreen }: Camera): Promise<void> {
+export async function captureSignIn({ captureScreen }: ScreenshotWriter): Promise<void> {
   const account = await createAccount({ hasRole: false });
   const { page, setDevice } = await openSignedOutApp({ device: { isOffline: true } });
   await getField(page, 'Adresse e-mail').waitFor();
@@ -31,7 +31,7 @@ export async function captureSignIn({ captureScreen }: Camera): Promise<void> {
   await captureScreen(page, 'not-authorised');
 }
 
-export async function capturePasswordReset({ captureScreen }: Camera): Promise<void> {
+export async function capturePasswordReset({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { email } = await createAccount();
   const { page } = await openSignedOutApp();
   const code = await requestCode(page, email, /Mot de passe oublié/);
@@ -41,14 +41,14 @@ export async function capturePasswordReset({ captureScreen }: Camera): Promise<v
   await page.getByText('Ce code est incorrect').waitFor();
   await captureScreen(page, 'sign-in-code-refused');
   await submitCode(page, code);
-  await getField(page, 'Nouveau mot de passe').fill('une phrase facile à retenir');
+  await getField(page, 'Nouveau mot de passe').fill(randomUUID());
   await captureScreen(page, 'password-reset');
   await getButton(page, 'Enregistrer le mot de passe').click();
   await waitForHeading(page, 'Mot de passe enregistré');
   await captureScreen(page, 'password-saved');
 }
 
-export async function captureProfileSetup({ captureScreen }: Camera): Promise<void> {
+export async function captureProfileSetup({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page, setDevice, reload } = await openApp({ nurse: null });
   await waitForHeading(page, 'Bienvenue');
   await captureScreen(page, 'profile-setup');
@@ -63,7 +63,7 @@ export async function captureProfileSetup({ captureScreen }: Camera): Promise<vo
   await captureScreen(page, 'first-restore-interrupted');
 }
 
-export async function captureProfile({ captureScreen }: Camera): Promise<void> {
+export async function captureProfile({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp({ drafts: [buildPreparedDraft()], device: { isOffline: true } });
   await openProfile(page);
   await captureScreen(page, 'profile');
@@ -78,7 +78,7 @@ export async function captureProfile({ captureScreen }: Camera): Promise<void> {
   await captureScreen(page, 'profile-edit-discard');
 }
 
-export async function captureIncompleteProfile({ captureScreen }: Camera): Promise<void> {
+export async function captureIncompleteProfile({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp({
     nurse: {
       firstName: 'Marie-Éléonore',
@@ -95,7 +95,7 @@ export async function captureIncompleteProfile({ captureScreen }: Camera): Promi
   await captureScreen(page, 'signature-refused');
 }
 
-export async function captureRevocation({ captureScreen }: Camera): Promise<void> {
+export async function captureRevocation({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page, account, reload } = await openApp();
   await adminFirestore.doc(`roles/${account.authUid}`).delete();
   await reload();
@@ -108,7 +108,7 @@ export async function captureRevocation({ captureScreen }: Camera): Promise<void
   await captureScreen(page, 'session-expired');
 }
 
-export async function captureLock({ captureScreen }: Camera): Promise<void> {
+export async function captureLock({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page, setDevice, reload } = await openApp({ device: { isUnlockAccepted: false } });
   await waitForHeading(page, 'Application verrouillée');
   await captureScreen(page, 'lock');

@@ -19,13 +19,14 @@ import {
   openWeeklyDeclaration,
   searchArchives,
 } from '../../e2e/pages/archivePage';
+import { getButton } from '../../e2e/pages/controls';
 import { openDraft } from '../../e2e/pages/dossierPage';
 import { closeScreen, confirmSeal, openSealConfirmation, shareAttestation } from '../../e2e/pages/sealPage';
 import { waitUntilSynced } from '../../e2e/pages/syncPage';
 import { openApp } from '../../e2e/support/openApp';
-import type { Camera } from '../camera';
+import type { ScreenshotWriter } from '../screenshotWriter';
 
-function describeVisit(
+function buildInterventionFields(
   surname: string,
   firstNames: string,
   cityName: string,
@@ -42,25 +43,25 @@ function describeVisit(
 
 const ARCHIVED_DRAFTS = [
   buildCertifiedDraft(),
-  buildCertifiedDraft(describeVisit('Chassang', 'Odette', 'Chaudes-Aigues', '2027-01-05T14:20')),
+  buildCertifiedDraft(buildInterventionFields('Chassang', 'Odette', 'Chaudes-Aigues', '2027-01-05T14:20')),
   buildRefusedDraft({
     deathCity: { name: 'Murat', postcode: '15300', isListed: true },
     decisionAt: '2027-01-02T17:48:00+01:00',
   }),
   buildDoctorCalledDraft({
-    ...describeVisit('Vidal', 'Henri', 'Pierrefort', '2026-12-21T06:12'),
+    ...buildInterventionFields('Vidal', 'Henri', 'Pierrefort', '2026-12-21T06:12'),
     certDeclAt: null,
   }),
-  buildCertifiedDraft(describeVisit('Roche', 'Lucienne', 'Saint-Flour', '2026-12-03T23:37')),
+  buildCertifiedDraft(buildInterventionFields('Roche', 'Lucienne', 'Saint-Flour', '2026-12-03T23:37')),
 ];
 
-export async function captureEmptyArchives({ captureScreen }: Camera): Promise<void> {
+export async function captureEmptyArchives({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp();
   await openArchives(page);
   await captureScreen(page, 'archives-empty');
 }
 
-export async function captureArchiveSearch({ captureScreen }: Camera): Promise<void> {
+export async function captureArchiveSearch({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp({ sealedDrafts: ARCHIVED_DRAFTS });
   await openArchives(page);
   await captureScreen(page, 'archives-list');
@@ -68,20 +69,23 @@ export async function captureArchiveSearch({ captureScreen }: Camera): Promise<v
   await captureScreen(page, 'archives-misspelt');
   await searchArchives(page, '11/01/2027');
   await captureScreen(page, 'archives-no-result');
-  await page.getByRole('button', { name: 'Choisir une date' }).click();
+  await getButton(page, 'Choisir une date').click();
   await page.getByRole('radio', { name: 'Janvier' }).click();
   await captureScreen(page, 'archives-date-picker');
 }
 
-export async function captureWeeklyDeclaration({ captureScreen }: Camera): Promise<void> {
+export async function captureWeeklyDeclaration({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp({ sealedDrafts: ARCHIVED_DRAFTS });
   await openWeeklyDeclaration(page);
   await captureScreen(page, 'weekly-list');
-  await page.getByRole('button', { name: 'Semaine précédente' }).click();
+  await getButton(page, 'Semaine précédente').click();
   await captureScreen(page, 'weekly-empty');
 }
 
-export async function captureDetailAndCorrection({ captureScreen, capturePdf }: Camera): Promise<void> {
+export async function captureDetailAndCorrection({
+  captureScreen,
+  capturePdf,
+}: ScreenshotWriter): Promise<void> {
   const deviceSecret = buildDeviceSecret({ ssn: '2340315014021', idNumber: 'X4RTBPFW4' });
   const app = await openApp({ drafts: [buildDraftRecord(buildCertifiedDraft(), deviceSecret)] });
   const { page } = app;
@@ -98,7 +102,7 @@ export async function captureDetailAndCorrection({ captureScreen, capturePdf }: 
   await app.setTime('2027-01-11T09:00:00+01:00');
   await page.getByRole('button', { name: 'Établir un rectificatif' }).click();
   await captureScreen(page, 'archive-detail-correction-prompt');
-  await page.getByRole('button', { name: 'Annuler' }).click();
+  await getButton(page, 'Annuler').click();
   await issueCorrection(page, 'Erreur sur la commune de naissance');
   await captureScreen(page, 'summary-correction');
   await openSealConfirmation(page);
@@ -113,7 +117,7 @@ export async function captureDetailAndCorrection({ captureScreen, capturePdf }: 
   await captureScreen(page, 'archive-detail-correction');
 }
 
-export async function captureDuplicateAndRefusal({ captureScreen }: Camera): Promise<void> {
+export async function captureDuplicateAndRefusal({ captureScreen }: ScreenshotWriter): Promise<void> {
   const copy = buildCertifiedDraft({ sourceDossierId: randomUUID() });
   const { page } = await openApp({ sealedDrafts: [copy, copy, buildRefusedDraft()] });
   await openArchives(page);
@@ -121,7 +125,7 @@ export async function captureDuplicateAndRefusal({ captureScreen }: Camera): Pro
   await page.getByRole('button', { name: 'doublon' }).first().click();
   await page.getByText('Scellé sur deux téléphones').waitFor();
   await captureScreen(page, 'archive-detail-duplicate');
-  await page.getByRole('button', { name: 'Retour' }).click();
+  await getButton(page, 'Retour').click();
   await openArchiveDetail(page, 'Intervention à');
   await captureScreen(page, 'archive-detail-refused');
 }
@@ -140,7 +144,7 @@ async function openRewrittenDossier(
   return newPhone.page;
 }
 
-export async function captureAlteredDossier({ captureScreen }: Camera): Promise<void> {
+export async function captureAlteredDossier({ captureScreen }: ScreenshotWriter): Promise<void> {
   const page = await openRewrittenDossier((dossierId) =>
     adminFirestore.doc(`dossiers/${dossierId}`).update({ sealedContent: '{}' }),
   );
@@ -149,7 +153,7 @@ export async function captureAlteredDossier({ captureScreen }: Camera): Promise<
   await captureScreen(page, 'archive-detail-altered');
 }
 
-export async function captureNewerDossier({ captureScreen }: Camera): Promise<void> {
+export async function captureNewerDossier({ captureScreen }: ScreenshotWriter): Promise<void> {
   const sealedContent = JSON.stringify({ formatVersion: 2, nonce: randomUUID() });
   const fingerprint = computeFingerprint(sealedContent);
   const page = await openRewrittenDossier(async (dossierId, verifyToken) => {

@@ -1,20 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Dictation } from '../../../src/utils/dossier/schema';
-import { buildCertifiedDraft, buildDraftRecord, buildPreparedDraft } from '../../builders/dossiers';
-import { getButton } from '../../e2e/pages/accountPage';
+import {
+  buildCertifiedDraft,
+  buildDictation,
+  buildDraftRecord,
+  buildPreparedDraft,
+} from '../../builders/dossiers';
+import { getButton, getVisibleText } from '../../e2e/pages/controls';
 import { startDictation } from '../../e2e/pages/dictationPage';
-import { getVisibleText, openDraft } from '../../e2e/pages/dossierPage';
+import { openDraft } from '../../e2e/pages/dossierPage';
 import { openApp } from '../../e2e/support/openApp';
-import type { Camera } from '../camera';
+import type { ScreenshotWriter } from '../screenshotWriter';
 
 const DRAFT = buildPreparedDraft({ phase: 'preparation' });
 
-function buildDictation(status: Dictation['status']): Dictation {
-  return { id: randomUUID(), recordedAt: DRAFT.createdAt, durationMs: 42_000, failureCount: 0, status };
-}
-
-export async function captureRecording({ captureScreen }: Camera): Promise<void> {
+export async function captureRecording({ captureScreen }: ScreenshotWriter): Promise<void> {
   const app = await openApp({ drafts: [DRAFT], device: { isOffline: true, microphonePermission: 'denied' } });
   const { page } = app;
   await openDraft(page);
@@ -32,8 +32,8 @@ export async function captureRecording({ captureScreen }: Camera): Promise<void>
   });
 }
 
-export async function captureFailedDictations({ captureScreen }: Camera): Promise<void> {
-  const dictations = [buildDictation('failed'), buildDictation('too_long')];
+export async function captureFailedDictations({ captureScreen }: ScreenshotWriter): Promise<void> {
+  const dictations = [buildDictation('failed'), { ...buildDictation('too_long'), id: randomUUID() }];
   const { page } = await openApp({ drafts: [{ ...buildDraftRecord(DRAFT), dictations }] });
   await openDraft(page);
   const discardButton = getButton(page, 'Supprimer la dictée').first();
@@ -42,7 +42,7 @@ export async function captureFailedDictations({ captureScreen }: Camera): Promis
   await captureScreen(page, 'dictation-discard');
 }
 
-export async function capturePendingDictation({ captureScreen }: Camera): Promise<void> {
+export async function capturePendingDictation({ captureScreen }: ScreenshotWriter): Promise<void> {
   const record = { ...buildDraftRecord(buildCertifiedDraft()), dictations: [buildDictation('failed')] };
   const { page } = await openApp({ drafts: [record] });
   await openDraft(page);

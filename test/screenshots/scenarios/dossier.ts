@@ -6,18 +6,41 @@ import {
   buildCallLog,
   buildCertifiedDraft,
   buildDeceased,
+  buildDictation,
   buildDraftRecord,
   buildExaminedDraft,
   DEVICE_ID,
   SEALED_AT,
 } from '../../builders/dossiers';
-import { getButton, waitForHeading } from '../../e2e/pages/accountPage';
-import * as dossierPage from '../../e2e/pages/dossierPage';
+import {
+  getButton,
+  getTextField,
+  getVisibleText,
+  selectOption,
+  waitForHeading,
+} from '../../e2e/pages/controls';
+import {
+  acknowledgeRespect,
+  answerCondition,
+  arriveOnSite,
+  continueToNextStep,
+  createDossier,
+  declareCertificate,
+  fillDeceased,
+  fillExamination,
+  fillHandovers,
+  fillPreparation,
+  logCall,
+  openDraft,
+  passScopeCheck,
+  recordObstacle,
+  selectMenuItem,
+  selectOutcome,
+} from '../../e2e/pages/dossierPage';
+import { requestSeal } from '../../e2e/pages/sealPage';
 import { openApp, type SignedInApp } from '../../e2e/support/openApp';
 import { createAccount } from '../../support/accounts';
-import type { Camera } from '../camera';
-
-const { continueToNextStep, getTextField, getVisibleText, openDraft, selectOption } = dossierPage;
+import type { ScreenshotWriter } from '../screenshotWriter';
 
 async function openOtherDeviceDraft(): Promise<{ app: SignedInApp; dossierId: string }> {
   const account = await createAccount();
@@ -29,65 +52,65 @@ async function openOtherDeviceDraft(): Promise<{ app: SignedInApp; dossierId: st
   return { app, dossierId: dossier.id };
 }
 
-export async function captureCertification({ captureScreen }: Camera): Promise<void> {
+export async function captureCertification({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp();
-  await dossierPage.createDossier(page);
+  await createDossier(page);
   await captureScreen(page, 'preparation-empty');
-  await dossierPage.fillPreparation(page);
+  await fillPreparation(page);
   await captureScreen(page, 'preparation-filled');
-  await dossierPage.arriveOnSite(page);
-  await dossierPage.answerCondition(page, 'nurse_authorised', 'Oui');
-  await dossierPage.answerCondition(page, 'deceased_adult', 'Oui');
+  await arriveOnSite(page);
+  await answerCondition(page, 'nurse_authorised', 'Oui');
+  await answerCondition(page, 'deceased_adult', 'Oui');
   await captureScreen(page, 'scope-check');
-  await dossierPage.passScopeCheck(page);
+  await passScopeCheck(page);
   await captureScreen(page, 'respect');
-  await dossierPage.acknowledgeRespect(page);
-  await dossierPage.fillExamination(page);
+  await acknowledgeRespect(page);
+  await fillExamination(page);
   await captureScreen(page, 'examination', { scrollTo: page.getByRole('heading', { name: 'L’examen' }) });
   await captureScreen(page, 'examination-times', { scrollTo: getVisibleText(page, 'Datation') });
   await continueToNextStep(page);
-  await dossierPage.selectOutcome(page, 'certified');
+  await selectOutcome(page, 'certified');
   await captureScreen(page, 'decision');
   await continueToNextStep(page);
-  await dossierPage.fillDeceased(page, 'Delorme');
+  await fillDeceased(page, 'Delorme');
   await captureScreen(page, 'identity', { scrollTo: page.getByRole('heading', { name: 'Qui est' }) });
   await captureScreen(page, 'identity-home', {
     scrollTo: getVisibleText(page, 'Identifiants (facultatifs)'),
   });
   await continueToNextStep(page);
-  await dossierPage.fillHandovers(page);
+  await fillHandovers(page);
   await selectOption(page, 'prothèse à pile', 'Oui');
   await captureScreen(page, 'handovers');
   await continueToNextStep(page);
-  await dossierPage.declareCertificate(page);
+  await declareCertificate(page);
   await captureScreen(page, 'declaration');
   await continueToNextStep(page);
   await captureScreen(page, 'summary');
   await captureScreen(page, 'summary-examination', { scrollTo: getVisibleText(page, /^Datation$/) });
 }
 
-export async function captureScopeRefusal({ captureScreen }: Camera): Promise<void> {
+export async function captureScopeRefusal({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp({ nurse: { rpps: null } });
-  await dossierPage.createDossier(page);
-  await dossierPage.arriveOnSite(page);
+  await createDossier(page);
+  await arriveOnSite(page);
   await continueToNextStep(page);
   await captureScreen(page, 'scope-check-incomplete');
-  await dossierPage.answerCondition(page, 'private_location', 'Non');
+  await answerCondition(page, 'private_location', 'Non');
   await captureScreen(page, 'refusal-summary');
   await getButton(page, 'Appeler le 15').click();
   await captureScreen(page, 'call-log-new');
-  await dossierPage.logCall(page, { isReached: true, note: 'Le SAMU envoie un médecin.' });
+  await logCall(page, { isReached: true, note: 'Le SAMU envoie un médecin.' });
   await captureScreen(page, 'refusal-summary-fields', { scrollTo: getVisibleText(page, 'Pour sceller') });
 }
 
-export async function captureDoctorCall({ captureScreen }: Camera): Promise<void> {
+export async function captureDoctorCall({ captureScreen }: ScreenshotWriter): Promise<void> {
   const callLogs = [buildCallLog({ reached: false, note: 'Messagerie.' })];
   const { page } = await openApp({ drafts: [buildExaminedDraft({ callLogs })] });
   await openDraft(page);
   await continueToNextStep(page);
   await captureScreen(page, 'decision-unanswered');
-  await dossierPage.selectOutcome(page, 'doctor_called');
-  await dossierPage.logCall(page, {
+  await selectOutcome(page, 'doctor_called');
+  await logCall(page, {
     recipient: 'SAMU (15)',
     isReached: true,
     note: 'Un médecin se déplace.',
@@ -99,7 +122,7 @@ export async function captureDoctorCall({ captureScreen }: Camera): Promise<void
   await captureScreen(page, 'call-log-deletion');
 }
 
-export async function captureLateObstacle({ captureScreen }: Camera): Promise<void> {
+export async function captureLateObstacle({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp({ drafts: [buildCertifiedDraft()] });
   await openDraft(page);
   await getButton(page, 'Options du dossier').click();
@@ -107,15 +130,15 @@ export async function captureLateObstacle({ captureScreen }: Camera): Promise<vo
   await getButton(page, 'Obstacle médico-légal').click();
   await getButton(page, 'Enregistrer le refus').click();
   await captureScreen(page, 'obstacle');
-  await dossierPage.recordObstacle(page, 'Plaie du cuir chevelu, chute non expliquée.');
+  await recordObstacle(page, 'Plaie du cuir chevelu, chute non expliquée.');
   await captureScreen(page, 'obstacle-withdrawal');
   await getButton(page, 'Changer de décision').click();
   await captureScreen(page, 'refusal-summary-obstacle');
-  await dossierPage.selectMenuItem(page, 'Supprimer le brouillon');
+  await selectMenuItem(page, 'Supprimer le brouillon');
   await captureScreen(page, 'draft-deletion');
 }
 
-export async function captureSummaryProblems({ captureScreen }: Camera): Promise<void> {
+export async function captureSummaryProblems({ captureScreen }: ScreenshotWriter): Promise<void> {
   const dossier = buildCertifiedDraft({
     declarationWithdrawnAt: '2027-01-10T03:19:00+01:00',
     deathTime: '2027-01-10T03:15:00+01:00',
@@ -123,20 +146,20 @@ export async function captureSummaryProblems({ captureScreen }: Camera): Promise
   const { page } = await openApp({ nurse: { rpps: null }, drafts: [dossier] });
   await openDraft(page);
   await captureScreen(page, 'summary-missing');
-  await dossierPage.requestSeal(page);
+  await requestSeal(page);
   await captureScreen(page, 'summary-seal-blocked');
   await page.getByRole('dialog').getByRole('button', { name: 'Déclaration du certificat' }).click();
   await captureScreen(page, 'declaration-withdrawn');
 }
 
-export async function captureCorrection({ captureScreen }: Camera): Promise<void> {
+export async function captureCorrection({ captureScreen }: ScreenshotWriter): Promise<void> {
   const dossier = buildCertifiedDraft({ supersededToken: 'A'.repeat(22), supersededSealedAt: SEALED_AT });
   const { page } = await openApp({ drafts: [dossier] });
   await openDraft(page);
-  await captureScreen(page, 'summary-correction');
+  await captureScreen(page, 'summary-correction-empty');
 }
 
-export async function captureDeletedDraft({ captureScreen }: Camera): Promise<void> {
+export async function captureDeletedDraft({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { app, dossierId } = await openOtherDeviceDraft();
   await app.setDevice({ isOffline: true });
   await adminFirestore.doc(`dossiers/${dossierId}`).delete();
@@ -148,24 +171,15 @@ export async function captureDeletedDraft({ captureScreen }: Camera): Promise<vo
   await captureScreen(app.page, 'draft-gone');
 }
 
-export async function capturePendingDictation({ captureScreen }: Camera): Promise<void> {
-  const recordedAt = '2027-01-10T02:45:00+01:00';
-  const dictation = {
-    id: randomUUID(),
-    recordedAt,
-    durationMs: 8000,
-    failureCount: 4,
-    status: 'failed',
-  } as const;
-  const { page } = await openApp({
-    drafts: [{ ...buildDraftRecord(buildCertifiedDraft()), dictations: [dictation] }],
-  });
+export async function capturePendingDictation({ captureScreen }: ScreenshotWriter): Promise<void> {
+  const record = { ...buildDraftRecord(buildCertifiedDraft()), dictations: [buildDictation('failed')] };
+  const { page } = await openApp({ drafts: [record] });
   await openDraft(page);
-  await dossierPage.requestSeal(page);
+  await requestSeal(page);
   await captureScreen(page, 'summary-dictation');
 }
 
-export async function captureIdentityErrors({ captureScreen }: Camera): Promise<void> {
+export async function captureIdentityErrors({ captureScreen }: ScreenshotWriter): Promise<void> {
   const deceased = buildDeceased({ birthDate: '2014-03-04' });
   const { page } = await openApp({ drafts: [buildCertifiedDraft({ phase: 'identity', deceased })] });
   await openDraft(page);
@@ -175,7 +189,7 @@ export async function captureIdentityErrors({ captureScreen }: Camera): Promise<
   await captureScreen(page, 'identity-identifiers', { scrollTo: getTextField(page, 'Numéro de la pièce') });
 }
 
-export async function capturePositionStates({ captureScreen }: Camera): Promise<void> {
+export async function capturePositionStates({ captureScreen }: ScreenshotWriter): Promise<void> {
   const dossier = buildExaminedDraft({
     phase: 'onsite',
     gpsStatus: 'not_requested',
@@ -194,7 +208,7 @@ export async function capturePositionStates({ captureScreen }: Camera): Promise<
   await captureScreen(page, 'position-searching', { scrollTo: getVisibleText(page, 'Recherche en cours') });
 }
 
-export async function captureReadOnlyDraft({ captureScreen }: Camera): Promise<void> {
+export async function captureReadOnlyDraft({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { app } = await openOtherDeviceDraft();
   await captureScreen(app.page, 'draft-other-device');
   await adminFirestore.doc(`roles/${app.account.authUid}`).delete();

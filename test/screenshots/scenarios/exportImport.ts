@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { DEV_SERVER_URL } from '../../../dev/emulators/config';
 import type { Seal } from '../../../src/utils/seal/seal';
 import {
   buildCertifiedDraft,
@@ -15,7 +16,8 @@ import {
   FIRST_ENTRY_NAME,
   flipLastBit,
 } from '../../builders/exports';
-import { getButton, signInWithPassword, waitForHeading } from '../../e2e/pages/accountPage';
+import { signInWithPassword } from '../../e2e/pages/accountPage';
+import { getButton, waitForHeading } from '../../e2e/pages/controls';
 import {
   openExport,
   openImport,
@@ -26,7 +28,7 @@ import {
 } from '../../e2e/pages/exportImportPage';
 import { openApp, openSignedOutApp } from '../../e2e/support/openApp';
 import { nodeKeyDerivation } from '../../fakes/device/nodeKeyDerivation';
-import type { Camera } from '../camera';
+import type { ScreenshotWriter } from '../screenshotWriter';
 
 /** Enough for the import to outlast its three screenshots. */
 const LONG_IMPORT_SEAL_COUNT = 2_000;
@@ -44,7 +46,7 @@ function buildAccountExport(authUid: string, seals: Seal[]): Promise<Uint8Array>
   return buildExport(files, { deriveKey: nodeKeyDerivation.deriveScryptKey });
 }
 
-export async function captureExport({ captureScreen }: Camera): Promise<void> {
+export async function captureExport({ captureScreen }: ScreenshotWriter): Promise<void> {
   const sealedDrafts = [buildCertifiedDraft(), buildRefusedDraft(), buildCertifiedDraft()];
   const app = await openApp({ drafts: [buildPreparedDraft()], sealedDrafts });
   const { page } = app;
@@ -56,7 +58,7 @@ export async function captureExport({ captureScreen }: Camera): Promise<void> {
 
   let releasePrinter = (): void => {};
   const printerRelease = new Promise<void>((resolve) => (releasePrinter = resolve));
-  await page.route('**/print', (route) => printerRelease.then(() => route.fallback()));
+  await page.route(`${DEV_SERVER_URL}/pdf`, (route) => printerRelease.then(() => route.fallback()));
   await startExport(page);
   await page.getByText('Chiffrement des dossiers').waitFor();
   await captureScreen(page, 'export-running');
@@ -71,7 +73,7 @@ export async function captureExport({ captureScreen }: Camera): Promise<void> {
   await captureScreen(page, 'export-shared');
 }
 
-export async function captureExportFailures({ captureScreen }: Camera): Promise<void> {
+export async function captureExportFailures({ captureScreen }: ScreenshotWriter): Promise<void> {
   const device = { isOffline: true, isPrinterFailing: true };
   const { page, setDevice } = await openApp({ device, sealedDrafts: [buildCertifiedDraft()] });
   await openExport(page);
@@ -85,7 +87,7 @@ export async function captureExportFailures({ captureScreen }: Camera): Promise<
   await captureScreen(page, 'export-partial');
 }
 
-export async function captureExportDuringRestore({ captureScreen }: Camera): Promise<void> {
+export async function captureExportDuringRestore({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { account } = await openApp({ sealedDrafts: [buildCertifiedDraft()] });
   const { page } = await openSignedOutApp();
   // The profile is fetched by id and arrives; the queries of the dossiers fail.
@@ -96,7 +98,7 @@ export async function captureExportDuringRestore({ captureScreen }: Camera): Pro
   await captureScreen(page, 'export-restore-incomplete');
 }
 
-export async function captureImport({ captureScreen }: Camera): Promise<void> {
+export async function captureImport({ captureScreen }: ScreenshotWriter): Promise<void> {
   const app = await openApp();
   const { page, account } = app;
   const zip = await buildAccountExport(account.authUid, buildSeals(account.authUid, 3));
@@ -120,7 +122,7 @@ export async function captureImport({ captureScreen }: Camera): Promise<void> {
   await captureScreen(page, 'import-done');
 }
 
-export async function captureLongImport({ captureScreen }: Camera): Promise<void> {
+export async function captureLongImport({ captureScreen }: ScreenshotWriter): Promise<void> {
   const app = await openApp({ device: { isOffline: true } });
   const { page, account } = app;
   const seals = buildSeals(account.authUid, LONG_IMPORT_SEAL_COUNT);

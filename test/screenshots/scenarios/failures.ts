@@ -1,12 +1,12 @@
 import type { Page } from 'playwright-core';
 
 import { buildCertifiedDraft } from '../../builders/dossiers';
-import { getButton, waitForHeading } from '../../e2e/pages/accountPage';
 import { getArchiveRow, openArchives } from '../../e2e/pages/archivePage';
-import { getVisibleText, openDraft, requestSeal, selectMenuItem } from '../../e2e/pages/dossierPage';
-import { openSealConfirmation } from '../../e2e/pages/sealPage';
+import { getButton, getVisibleText, waitForHeading } from '../../e2e/pages/controls';
+import { openDraft, selectMenuItem } from '../../e2e/pages/dossierPage';
+import { openSealConfirmation, requestSeal } from '../../e2e/pages/sealPage';
 import { openApp } from '../../e2e/support/openApp';
-import type { Camera } from '../camera';
+import type { ScreenshotWriter } from '../screenshotWriter';
 
 const THROWING_FUNCTION = '() => { throw new Error("Simulated failure") }';
 const PENDING_FUNCTION = '() => new Promise(() => {})';
@@ -20,19 +20,19 @@ async function openArchivesWith(getAllKeys: string): Promise<Page> {
   return app.page;
 }
 
-export async function captureLoadingArchives({ captureScreen }: Camera): Promise<void> {
+export async function captureLoadingArchives({ captureScreen }: ScreenshotWriter): Promise<void> {
   const page = await openArchivesWith(PENDING_FUNCTION);
   await page.getByRole('progressbar').waitFor();
   await captureScreen(page, 'archives-loading');
 }
 
-export async function captureUnreadableArchives({ captureScreen }: Camera): Promise<void> {
+export async function captureUnreadableArchives({ captureScreen }: ScreenshotWriter): Promise<void> {
   const page = await openArchivesWith(THROWING_FUNCTION);
   await getVisibleText(page, 'Archives inaccessibles').waitFor();
   await captureScreen(page, 'archives-failed');
 }
 
-export async function captureUnreadableDossier({ captureScreen }: Camera): Promise<void> {
+export async function captureUnreadableDossier({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp({ sealedDrafts: [buildCertifiedDraft()], device: { isOffline: true } });
   await openArchives(page);
   await getArchiveRow(page, 'Delorme').waitFor();
@@ -42,7 +42,7 @@ export async function captureUnreadableDossier({ captureScreen }: Camera): Promi
   await captureScreen(page, 'archive-detail-unreadable');
 }
 
-export async function captureChangedConfirmation({ captureScreen }: Camera): Promise<void> {
+export async function captureChangedConfirmation({ captureScreen }: ScreenshotWriter): Promise<void> {
   const dossier = buildCertifiedDraft({ phase: 'onsite', gpsStatus: 'unavailable' });
   const { page, setDevice } = await openApp({ drafts: [dossier], device: { locationStatus: 'searching' } });
   await openDraft(page);
@@ -54,7 +54,7 @@ export async function captureChangedConfirmation({ captureScreen }: Camera): Pro
   await captureScreen(page, 'seal-confirmation-changed');
 }
 
-export async function captureCrash({ captureScreen }: Camera): Promise<void> {
+export async function captureCrash({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp({ drafts: [buildCertifiedDraft()] });
   await openDraft(page);
   // The confirmation normalises the names as it renders. React logs the error that the boundary catches.

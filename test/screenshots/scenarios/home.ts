@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildCertifiedDraft, buildExaminedDraft } from '../../builders/dossiers';
-import { getButton, openProfile, waitForHeading } from '../../e2e/pages/accountPage';
+import { openProfile } from '../../e2e/pages/accountPage';
+import { getButton, waitForHeading } from '../../e2e/pages/controls';
 import { openDraft } from '../../e2e/pages/dossierPage';
 import { waitUntilSynced } from '../../e2e/pages/syncPage';
 import { openApp } from '../../e2e/support/openApp';
-import type { Camera } from '../camera';
+import type { ScreenshotWriter } from '../screenshotWriter';
 
-export async function captureEmptyHome({ captureScreen }: Camera): Promise<void> {
+export async function captureEmptyHome({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp();
   await page.getByText('Aucun certificat').waitFor();
   await captureScreen(page, 'home-empty');
@@ -19,7 +20,7 @@ export async function captureEmptyHome({ captureScreen }: Camera): Promise<void>
   await captureScreen(page, 'about-credits', { scrollTo: page.getByText('Caractères et icônes') });
 }
 
-export async function captureDrafts({ captureScreen }: Camera): Promise<void> {
+export async function captureDrafts({ captureScreen }: ScreenshotWriter): Promise<void> {
   const earlierCallTime = '2027-01-09T21:05:00+01:00';
   const undeclaredDraft = buildCertifiedDraft({
     phase: 'declaration',
@@ -45,7 +46,7 @@ export async function captureDrafts({ captureScreen }: Camera): Promise<void> {
   await captureScreen(page, 'copy-sheet-end', { scrollTo: page.getByText('Commune de naissance').last() });
 }
 
-export async function captureAlreadySealedDraft({ captureScreen }: Camera): Promise<void> {
+export async function captureAlreadySealedDraft({ captureScreen }: ScreenshotWriter): Promise<void> {
   const draft = buildCertifiedDraft({ sourceDossierId: randomUUID() });
   const { page: oldPage, account } = await openApp({ drafts: [draft], sealedDrafts: [draft] });
   await waitUntilSynced(oldPage);

@@ -2,11 +2,11 @@ import type { Page } from 'playwright-core';
 
 import { buildExaminedDraft } from '../../builders/dossiers';
 import { buildOldCardZone } from '../../builders/idDocuments';
-import { getButton, waitForHeading } from '../../e2e/pages/accountPage';
-import { getTextField, openDraft } from '../../e2e/pages/dossierPage';
+import { getButton, getTextField, waitForHeading } from '../../e2e/pages/controls';
+import { openDraft } from '../../e2e/pages/dossierPage';
 import { openIdScan, showRecognizedText, showSpecimen } from '../../e2e/pages/idScanPage';
 import { openApp, type PhoneOptions } from '../../e2e/support/openApp';
-import type { Camera } from '../camera';
+import type { ScreenshotWriter } from '../screenshotWriter';
 
 async function openIdentity(device?: PhoneOptions['device']): Promise<Page> {
   const { page } = await openApp({
@@ -17,7 +17,7 @@ async function openIdentity(device?: PhoneOptions['device']): Promise<Page> {
   return page;
 }
 
-export async function captureScan({ captureScreen }: Camera): Promise<void> {
+export async function captureScan({ captureScreen }: ScreenshotWriter): Promise<void> {
   const page = await openIdentity();
   await openIdScan(page);
   await captureScreen(page, 'scan-camera');
@@ -30,7 +30,7 @@ export async function captureScan({ captureScreen }: Camera): Promise<void> {
   await captureScreen(page, 'scan-review');
 }
 
-export async function captureScanConflict({ captureScreen }: Camera): Promise<void> {
+export async function captureScanConflict({ captureScreen }: ScreenshotWriter): Promise<void> {
   const page = await openIdentity();
   await getTextField(page, 'Nom de naissance').fill('Delorme');
   await openIdScan(page);
@@ -39,7 +39,7 @@ export async function captureScanConflict({ captureScreen }: Camera): Promise<vo
   await captureScreen(page, 'scan-review-conflict');
 }
 
-export async function captureScanDenied({ captureScreen }: Camera): Promise<void> {
+export async function captureScanDenied({ captureScreen }: ScreenshotWriter): Promise<void> {
   const page = await openIdentity({ cameraPermission: 'denied' });
   await openIdScan(page);
   await waitForHeading(page, 'Appareil photo non autorisé');

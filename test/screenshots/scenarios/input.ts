@@ -1,16 +1,10 @@
 import { buildExaminedDraft, buildPreparedDraft } from '../../builders/dossiers';
-import { getButton } from '../../e2e/pages/accountPage';
-import {
-  createDossier,
-  getTextField,
-  getVisibleText,
-  openDraft,
-  pickCommune,
-} from '../../e2e/pages/dossierPage';
+import { getButton, getTextField, getVisibleText } from '../../e2e/pages/controls';
+import { createDossier, openDraft, pickCommune } from '../../e2e/pages/dossierPage';
 import { openApp } from '../../e2e/support/openApp';
-import type { Camera } from '../camera';
+import type { ScreenshotWriter } from '../screenshotWriter';
 
-export async function captureDateTimeField({ captureScreen }: Camera): Promise<void> {
+export async function captureDateTimeField({ captureScreen }: ScreenshotWriter): Promise<void> {
   const app = await openApp({ drafts: [buildPreparedDraft({ phase: 'preparation' })] });
   const { page } = app;
   await openDraft(page);
@@ -26,7 +20,7 @@ export async function captureDateTimeField({ captureScreen }: Camera): Promise<v
   await captureScreen(page, 'time-repeated-hour', { scrollTo: getTextField(page, 'Heure') });
 }
 
-export async function captureCommuneField({ captureScreen }: Camera): Promise<void> {
+export async function captureCommuneField({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp();
   await createDossier(page);
   const field = getTextField(page, 'Commune');
@@ -38,7 +32,7 @@ export async function captureCommuneField({ captureScreen }: Camera): Promise<vo
   await captureScreen(page, 'commune-free-text', { scrollTo: field });
 }
 
-export async function captureParsedField({ captureScreen }: Camera): Promise<void> {
+export async function captureParsedField({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp({
     drafts: [buildExaminedDraft({ phase: 'identity', outcome: 'certified' })],
   });

@@ -9,6 +9,7 @@ import {
   buildRefusedDraft,
 } from '../../builders/dossiers';
 import { openArchiveDetail, openArchives } from '../../e2e/pages/archivePage';
+import { getButton } from '../../e2e/pages/controls';
 import { openDraft } from '../../e2e/pages/dossierPage';
 import {
   closeScreen,
@@ -19,7 +20,7 @@ import {
   waitForPublicationState,
 } from '../../e2e/pages/sealPage';
 import { type AppOptions, openApp, type SignedInApp } from '../../e2e/support/openApp';
-import type { Camera } from '../camera';
+import type { ScreenshotWriter } from '../screenshotWriter';
 
 async function openConfirmation(options: AppOptions): Promise<SignedInApp> {
   const app = await openApp(options);
@@ -28,7 +29,10 @@ async function openConfirmation(options: AppOptions): Promise<SignedInApp> {
   return app;
 }
 
-export async function captureCertificationSeal({ captureScreen, capturePdf }: Camera): Promise<void> {
+export async function captureCertificationSeal({
+  captureScreen,
+  capturePdf,
+}: ScreenshotWriter): Promise<void> {
   const app = await openConfirmation({ drafts: [buildCertifiedDraft()], device: { isOffline: true } });
   const { page } = app;
   await captureScreen(page, 'seal-confirmation-certified');
@@ -48,7 +52,7 @@ export async function captureCertificationSeal({ captureScreen, capturePdf }: Ca
   await captureScreen(page, 'sealed-published');
 }
 
-export async function captureRefusalSeal({ captureScreen }: Camera): Promise<void> {
+export async function captureRefusalSeal({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openConfirmation({ drafts: [buildRefusedDraft()] });
   await captureScreen(page, 'seal-confirmation-refused');
   await confirmSeal(page);
@@ -56,7 +60,7 @@ export async function captureRefusalSeal({ captureScreen }: Camera): Promise<voi
   await captureScreen(page, 'sealed-refusal');
 }
 
-export async function captureSealFailures({ captureScreen }: Camera): Promise<void> {
+export async function captureSealFailures({ captureScreen }: ScreenshotWriter): Promise<void> {
   const deceased = buildDeceased({
     surname: 'de la tour d’auvergne-lauraguais',
     usageName: 'nguyễn',
@@ -65,7 +69,7 @@ export async function captureSealFailures({ captureScreen }: Camera): Promise<vo
   const app = await openConfirmation({ drafts: [buildCertifiedDraft({ deceased })] });
   const { page } = app;
   await app.setDevice({ isDiskFull: true, isPrinterFailing: true });
-  await page.getByRole('button', { name: 'Sceller définitivement' }).click();
+  await getButton(page, 'Sceller définitivement').click();
   await page.getByText('Le dossier n’a pas été scellé').waitFor();
   await captureScreen(page, 'seal-confirmation-failed');
   await adminFirestore.doc(`roles/${app.account.authUid}`).delete();
@@ -75,7 +79,7 @@ export async function captureSealFailures({ captureScreen }: Camera): Promise<vo
   await captureScreen(page, 'sealed-unpublished');
 }
 
-export async function captureSealGuards({ captureScreen }: Camera): Promise<void> {
+export async function captureSealGuards({ captureScreen }: ScreenshotWriter): Promise<void> {
   const copy = buildCertifiedDraft({ sourceDossierId: randomUUID() });
   const app = await openConfirmation({ drafts: [copy], sealedDrafts: [copy] });
   await captureScreen(app.page, 'seal-confirmation-duplicate');
@@ -86,7 +90,7 @@ export async function captureSealGuards({ captureScreen }: Camera): Promise<void
   await captureScreen(app.page, 'seal-confirmation-blocked');
 }
 
-export async function captureInterventionPdf({ capturePdf }: Camera): Promise<void> {
+export async function captureInterventionPdf({ capturePdf }: ScreenshotWriter): Promise<void> {
   const callLogs = [
     buildCallLog({ calledAt: '2027-01-10T03:04:00+01:00', reached: false }),
     buildCallLog({ id: '00000000-0000-4000-8000-00000000c002', callRecipient: 'samu' }),
@@ -97,7 +101,7 @@ export async function captureInterventionPdf({ capturePdf }: Camera): Promise<vo
   await capturePdf((await shareAttestation(app)).bytes, 'attestation-intervention');
 }
 
-export async function captureMissingDeathTime({ captureScreen }: Camera): Promise<void> {
+export async function captureMissingDeathTime({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openConfirmation({ drafts: [buildCertifiedDraft({ deathTime: null })] });
   await captureScreen(page, 'seal-confirmation-no-death-time');
 }

@@ -2,12 +2,13 @@ import type { Page } from 'playwright-core';
 
 import { adminFirestore } from '../../../dev/emulators/admin';
 import { buildCertifiedDraft, buildPreparedDraft } from '../../builders/dossiers';
-import { getButton, signInWithPassword } from '../../e2e/pages/accountPage';
-import { createDossier, getVisibleText } from '../../e2e/pages/dossierPage';
+import { signInWithPassword } from '../../e2e/pages/accountPage';
+import { getButton, getVisibleText } from '../../e2e/pages/controls';
+import { createDossier } from '../../e2e/pages/dossierPage';
 import { openSyncStatus, waitUntilSynced } from '../../e2e/pages/syncPage';
 import { openApp, openSignedOutApp } from '../../e2e/support/openApp';
 import { createAccount } from '../../support/accounts';
-import type { Camera } from '../camera';
+import type { ScreenshotWriter } from '../screenshotWriter';
 
 const RECORDS = {
   drafts: [buildPreparedDraft({ deathCity: { name: 'Chaudes-Aigues', postcode: '15110', isListed: true } })],
@@ -25,7 +26,7 @@ function damageStoredValue(page: Page, databaseName: string, key: string): Promi
   })`);
 }
 
-export async function captureEmptyQueue({ captureScreen }: Camera): Promise<void> {
+export async function captureEmptyQueue({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page, setDevice } = await openApp();
   await openSyncStatus(page, 'À jour');
   await captureScreen(page, 'sync-synced');
@@ -33,7 +34,7 @@ export async function captureEmptyQueue({ captureScreen }: Camera): Promise<void
   await captureScreen(page, 'sync-offline');
 }
 
-export async function captureQueue({ captureScreen }: Camera): Promise<void> {
+export async function captureQueue({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page, setDevice, account } = await openApp({ ...RECORDS, device: { isOffline: true } });
   await openSyncStatus(page, 'Hors ligne');
   await captureScreen(page, 'sync-pending');
@@ -46,7 +47,7 @@ export async function captureQueue({ captureScreen }: Camera): Promise<void> {
   await captureScreen(page, 'home-refused');
 }
 
-export async function captureUpload({ captureScreen }: Camera): Promise<void> {
+export async function captureUpload({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page, setDevice } = await openApp({ ...RECORDS, device: { isOffline: true } });
   await openSyncStatus(page, 'Hors ligne');
   // The seal gets no answer, so it stays in the queue.
@@ -56,7 +57,7 @@ export async function captureUpload({ captureScreen }: Camera): Promise<void> {
   await captureScreen(page, 'sync-sending');
 }
 
-export async function captureStorageFaults({ captureScreen }: Camera): Promise<void> {
+export async function captureStorageFaults({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page, setDevice, reload, account, drafts } = await openApp(RECORDS);
   const databaseName = `egard.account.${account.authUid}.0`;
   await waitUntilSynced(page);
@@ -81,7 +82,7 @@ export async function captureStorageFaults({ captureScreen }: Camera): Promise<v
   await captureScreen(page, 'storage-not-saved-explanation');
 }
 
-export async function captureRestore({ captureScreen }: Camera): Promise<void> {
+export async function captureRestore({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { account } = await openApp({ ...RECORDS, sealedDrafts: Array(30).fill(buildCertifiedDraft()) });
   const { page } = await openSignedOutApp();
   // The query of the second page of seals gets no answer until the first capture is done.
@@ -103,7 +104,7 @@ export async function captureRestore({ captureScreen }: Camera): Promise<void> {
   await captureScreen(page, 'restore-interrupted');
 }
 
-export async function captureUnsupportedProfile({ captureScreen }: Camera): Promise<void> {
+export async function captureUnsupportedProfile({ captureScreen }: ScreenshotWriter): Promise<void> {
   const account = await createAccount();
   await adminFirestore.doc(`nurses/${account.authUid}`).set({ authUid: account.authUid });
   const { page } = await openSignedOutApp();

@@ -1,19 +1,19 @@
+import { buildCorrectionDraft } from '../../builders/archive';
 import { checkPaper, openPaperForm, submitIdentity, waitForStatus } from '../../e2e/pages/verificationPage';
 import { openPage } from '../../e2e/support/browser';
 import { createSignedInAccount } from '../../support/server/callFunction';
 import {
   alterStoredSurname,
-  buildCorrectionDraft,
   buildOwnSeal,
   publishNewSeal,
   storeUnreadableSeal,
 } from '../../support/server/publishSeals';
 import { exhaustRateLimit } from '../../support/server/rateLimits';
-import type { Camera } from '../camera';
+import type { ScreenshotWriter } from '../screenshotWriter';
 
 const PRINTED_IDENTITY = { surname: 'Delorme', birthDate: '04/03/1934' };
 
-export async function captureSealStatuses({ captureScreen }: Camera): Promise<void> {
+export async function captureSealStatuses({ captureScreen }: ScreenshotWriter): Promise<void> {
   const nurse = await createSignedInAccount();
   const seal = await publishNewSeal(nurse);
   const page = await openPage(seal.url);
@@ -33,7 +33,7 @@ export async function captureSealStatuses({ captureScreen }: Camera): Promise<vo
   await captureUrl(await storeUnreadableSeal(), 'unavailable');
 }
 
-export async function capturePaperCheck({ captureScreen }: Camera): Promise<void> {
+export async function capturePaperCheck({ captureScreen }: ScreenshotWriter): Promise<void> {
   const seal = await publishNewSeal(await createSignedInAccount());
   const page = await openPage(seal.url);
 

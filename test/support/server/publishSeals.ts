@@ -33,14 +33,6 @@ export function buildOwnSeal(
   return { ...seal, dossierId, url: buildPageUrl(seal.verifyToken) };
 }
 
-export function buildCorrectionDraft({ verifyToken, sealedAt }: Seal): DraftDossier {
-  return buildCertifiedDraft({
-    supersededToken: verifyToken,
-    supersededSealedAt: sealedAt,
-    correctionReason: 'Erreur sur le prénom',
-  });
-}
-
 export function callPublishSeal(
   account: Pick<SignedInAccount, 'idToken'>,
   { sealedContent, sealedAt }: PublishSealRequest,

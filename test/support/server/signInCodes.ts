@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
 
 import type { RedeemSignInCodeResponse } from '../../../src/utils/server/contracts';
-import { waitForEmail } from '../inbox';
+import { waitForSignInCode } from '../inbox';
 import { callFunction, type FunctionReply } from './callFunction';
 
 /** Gives this process the secrets of the emulator, so that `computeKeyedHash` finds its documents. */
@@ -36,7 +36,5 @@ export function callRedeemCode(
 /** Requests a code and reads it from the SMTP server. */
 export async function obtainCode(email: string): Promise<string> {
   await callRequestCode(email);
-  const code = /^\d{8}$/m.exec((await waitForEmail(email)).text)?.[0];
-  if (code === undefined) throw new Error(`The email to ${email} holds no 8-digit code`);
-  return code;
+  return waitForSignInCode(email);
 }

@@ -36,7 +36,7 @@ const { homeCity: CITY } = buildDeceased();
 type Transition = (dossier: DraftDossier) => DraftDossier;
 
 /** Restricts a plain field edit to the drafts whose flow shows its step. */
-function atStep(phase: Phase, transition: Transition): Transition {
+function restrictToStep(phase: Phase, transition: Transition): Transition {
   return (dossier) => (listSteps(dossier).includes(phase) ? transition(dossier) : dossier);
 }
 
@@ -54,8 +54,8 @@ const ACTIONS: Record<string, Transition> = {
     CONDITION_KEYS.reduce((result, key) => answerScopeCondition(result, key, true, NOW), dossier),
   'correct mis-tap': (dossier) => correctScopeAnswer(dossier, NOW),
   'acknowledge respect': (dossier) => acknowledgeRespect(dossier, NOW),
-  'enter examination time': atStep('onsite', (dossier) => ({ ...dossier, examinedAt: NOW })),
-  'clear examination time': atStep('onsite', (dossier) => ({ ...dossier, examinedAt: null })),
+  'enter examination time': restrictToStep('onsite', (dossier) => ({ ...dossier, examinedAt: NOW })),
+  'clear examination time': restrictToStep('onsite', (dossier) => ({ ...dossier, examinedAt: null })),
   'enter death time': (dossier) => setDeathTime(dossier, TYPED_TIME),
   'request position': markPositionUnavailable,
   'receive position': (dossier) => recordPosition(dossier, { latitude: 45, longitude: 3, accuracyM: 9 }, NOW),
@@ -63,9 +63,9 @@ const ACTIONS: Record<string, Transition> = {
   'call doctor': (dossier) => recordDecision(dossier, 'doctor_called', NOW),
   'record obstacle': (dossier) => recordForensicObstacle(dossier, 'Plaie', NOW),
   'remove call': (dossier) => removeCall(dossier, buildCallLog().id, NOW),
-  'enter identity': atStep('identity', (dossier) => updateDeceased(dossier, buildDeceased())),
-  'clear surname': atStep('identity', (dossier) => updateDeceased(dossier, { surname: ' ' })),
-  'enter minor': atStep('identity', (dossier) => updateDeceased(dossier, { birthDate: '2015' })),
+  'enter identity': restrictToStep('identity', (dossier) => updateDeceased(dossier, buildDeceased())),
+  'clear surname': restrictToStep('identity', (dossier) => updateDeceased(dossier, { surname: ' ' })),
+  'enter minor': restrictToStep('identity', (dossier) => updateDeceased(dossier, { birthDate: '2015' })),
   'withdraw declaration': (dossier) =>
     hasActiveDeclaration(dossier) ? withdrawItem(dossier, 'declaration', NOW) : dossier,
   copy: (dossier) => copyDraft(dossier, { id: COPY_ID, deviceId: DEVICE_ID }, NOW),

@@ -14,7 +14,7 @@ const PARAMETERS = { seed: 1, numRuns: 400 };
 const nurse = buildNurse();
 
 /** What the nurse does after following the link of each missing item. */
-const REMEDIES: Partial<Record<MissingItem, string[]>> = {
+const ACTIONS_BY_MISSING_ITEM: Partial<Record<MissingItem, string[]>> = {
   callTime: ['confirm call time'],
   decision: ['answer all yes', 'acknowledge respect', 'certify'],
   deathCity: ['enter commune'],
@@ -28,16 +28,16 @@ const REMEDIES: Partial<Record<MissingItem, string[]>> = {
   certificateDeclaration: ['declare paper'],
 };
 
-function remedyMissingItems(dossier: DraftDossier): DraftDossier {
+function supplyMissingItems(dossier: DraftDossier): DraftDossier {
   return applyActions(
-    listMissingItems(dossier, nurse).flatMap((item) => REMEDIES[item] ?? []),
+    listMissingItems(dossier, nurse).flatMap((item) => ACTIONS_BY_MISSING_ITEM[item] ?? []),
     dossier,
   );
 }
 
 /** A missing decision hides the items of the outcome, hence two rounds. */
 function completeDraft(dossier: DraftDossier): DraftDossier {
-  return remedyMissingItems(remedyMissingItems(dossier));
+  return supplyMissingItems(supplyMissingItems(dossier));
 }
 
 function assertEveryDraft(assertDraft: (dossier: DraftDossier) => void): void {

@@ -18,7 +18,7 @@ const VARIANTS = [
 /** Time for the insets' CSS transition and the lists to follow a new viewport. */
 const LAYOUT_DELAY_MS = 300;
 
-export interface Camera {
+export interface ScreenshotWriter {
   /** Writes `<name>-<light|dark|320x568>.png` and checks the state with axe. */
   captureScreen(page: Page, name: string, options?: { scrollTo?: Locator }): Promise<void>;
   /** Writes `<name>-light.png`. */
@@ -41,7 +41,10 @@ async function waitForLayout(page: Page, colorScheme: 'light' | 'dark'): Promise
   await page.evaluate('document.fonts.ready.then(() => new Promise(requestAnimationFrame))');
 }
 
-export function createCamera(outputDirectory: string, onViolation: (violation: string) => void): Camera {
+export function createScreenshotWriter(
+  outputDirectory: string,
+  onViolation: (violation: string) => void,
+): ScreenshotWriter {
   const getPath = (name: string, suffix: string): string =>
     path.join(outputDirectory, `${name}-${suffix}.png`);
   return {

@@ -1,29 +1,34 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { pressButton } from './accountSteps';
-
-/** Steps of the seal and archive screens, for the screen tests. */
+import { findHeading, pressButton, selectTab } from './controls';
+import { openDraft } from './dossierSteps';
 
 /** From Home, for a complete draft of the builders. */
 export async function openSealConfirmation(): Promise<void> {
-  await pressButton(/^Saint-Flour/);
+  await openDraft();
   await pressButton('Seal');
-  await screen.findByRole('heading', { name: 'Seal this dossier?' });
+  await findHeading('Seal this dossier?');
 }
 
 export async function confirmSeal(): Promise<void> {
   await pressButton('Seal permanently');
-  await screen.findByRole('heading', { name: 'Dossier sealed' });
+  await findHeading('Dossier sealed');
+}
+
+/** From the summary to the sealed screen. */
+export async function sealDossier(): Promise<void> {
+  await pressButton('Seal');
+  await confirmSeal();
 }
 
 export async function openArchives(): Promise<void> {
-  await userEvent.press(await screen.findByRole('tab', { name: 'Archives' }));
+  await selectTab('Archives');
 }
 
 export async function openArchiveDetail(rowName: RegExp = /^Delorme/): Promise<void> {
   await openArchives();
   await pressButton(rowName);
-  await screen.findByRole('heading', { name: 'Timeline' });
+  await findHeading('Timeline');
 }
 
 export function readFingerprint(): string {
