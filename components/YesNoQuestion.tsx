@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from './AppText';
 import { ChoiceChips } from './ChoiceChips';
-import { FieldMessage } from './FieldMessage';
-import { SPACING } from './theme/tokens';
+import { Question } from './Question';
 
 interface YesNoQuestionProps {
   question: string;
@@ -21,14 +18,8 @@ export function YesNoQuestion({ question, hint, value, onChange }: YesNoQuestion
     { value: false, label: t('common.no') },
   ];
   return (
-    <View style={styles.question}>
-      <View>
-        <AppText>{question}</AppText>
-        <FieldMessage hint={hint} />
-      </View>
+    <Question question={question} hint={hint}>
       <ChoiceChips label={question} options={options} value={value} onChange={onChange} />
-    </View>
+    </Question>
   );
 }
-
-const styles = StyleSheet.create({ question: { gap: SPACING.sm } });

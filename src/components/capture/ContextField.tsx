@@ -1,33 +1,25 @@
-import type { ReactNode, Ref } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, type TextInput, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { SPACING } from '../../../components/theme/tokens';
 import { useDictationRecorder } from '../../hooks/capture/useDictationRecorder';
-import { useAccountActions, useAccountState } from '../../hooks/useAccount';
+import { useUpdateDossier } from '../../hooks/dossier/useDraft';
+import { useAccountState } from '../../hooks/useAccount';
 import { MAX_CONTEXT_LENGTH } from '../../utils/limits';
 import { FreeTextField } from '../form/FreeTextField';
 import { DictationCard } from './DictationCard';
 import { RecorderNoticeCard } from './RecorderNoticeCard';
 import { RecordingPanel } from './RecordingPanel';
 
-interface ContextFieldProps {
-  dossierId: string;
-  ref?: Ref<TextInput | null>;
-}
-
 /** The context notes, typed or dictated. They stay editable during a recording and a transcription. */
-export function ContextField({ dossierId, ref }: ContextFieldProps): ReactNode {
+export function ContextField({ dossierId }: { dossierId: string }): ReactNode {
   const { t } = useTranslation();
-  const { updateDraft } = useAccountActions();
+  const updateDossier = useUpdateDossier(dossierId);
   const contextText = useAccountState(({ drafts }) => drafts[dossierId]?.dossier.contextText ?? '');
   const dictations = useAccountState(({ drafts }) => drafts[dossierId]?.dictations);
   const { state, recorder } = useDictationRecorder(dossierId);
-
-  function changeText(text: string): void {
-    updateDraft(dossierId, (record) => ({ ...record, dossier: { ...record.dossier, contextText: text } }));
-  }
 
   function startRecording(): void {
     Keyboard.dismiss();
@@ -52,13 +44,12 @@ export function ContextField({ dossierId, ref }: ContextFieldProps): ReactNode {
         <DictationCard key={dictation.id} dossierId={dossierId} dictation={dictation} />
       ))}
       <FreeTextField
-        ref={ref}
         label={t('capture.dictation.fieldLabel')}
         hint={state.status === 'recording' ? undefined : t('capture.dictation.privacyHint')}
         multiline
         maxLength={MAX_CONTEXT_LENGTH}
         value={contextText}
-        onChangeText={changeText}
+        onChangeText={(text) => updateDossier((dossier) => ({ ...dossier, contextText: text }))}
         trailing={
           state.status === 'idle' ? (
             <IconButton

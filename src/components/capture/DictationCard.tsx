@@ -13,7 +13,7 @@ import type { Dictation } from '../../utils/dossier/schema';
 import { formatDuration } from '../../utils/format/duration';
 import { MAX_CONTEXT_LENGTH } from '../../utils/limits';
 
-const STATES = {
+const STATE_STYLES = {
   transcribing: { tone: 'info', icon: 'text-recognition' },
   offline: { tone: 'info', icon: 'cloud-off-outline' },
   retrying: { tone: 'info', icon: 'clock-outline' },
@@ -21,7 +21,7 @@ const STATES = {
   too_long: { tone: 'warning', icon: 'text-long' },
 } as const;
 
-function getState({ status, failureCount }: Dictation, isOffline: boolean): keyof typeof STATES {
+function getCardState({ status, failureCount }: Dictation, isOffline: boolean): keyof typeof STATE_STYLES {
   if (status !== 'queued') return status;
   if (isOffline) return 'offline';
   return failureCount > 0 ? 'retrying' : 'transcribing';
@@ -39,14 +39,14 @@ export function DictationCard({
   const isOffline = useAccountState((accountState) => accountState.isOffline);
   const { playbackStatus, togglePlayback, retry, discard } = useDictationActions(dossierId, dictation.id);
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const state = getState(dictation, isOffline);
+  const state = getCardState(dictation, isOffline);
   const isPlaying = playbackStatus === 'playing';
   const duration = formatDuration(dictation.durationMs);
 
   return (
     <>
       <Notice
-        {...STATES[state]}
+        {...STATE_STYLES[state]}
         title={t(`capture.dictation.states.${state}.title`)}
         message={
           playbackStatus === 'failed'

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
 import type { RecorderNotice } from '../../context/dictation/createRecorder';
-import { useOpenSettings } from '../../hooks/capture/useOpenSettings';
+import { useOpenSettings } from '../../hooks/useOpenSettings';
 
 interface RecorderNoticeCardProps {
   notice: RecorderNotice;

@@ -10,7 +10,7 @@ import { Screen } from '../../../components/Screen';
 import { useArchive } from '../../hooks/archive/useArchive';
 import type { ExportFailure } from '../../hooks/exportImport/useExport';
 import { checkNewPassphrase, MIN_PASSPHRASE_LENGTH } from '../../utils/export/passphrase';
-import { PasswordField } from '../account/PasswordField';
+import { PasswordField } from '../form/PasswordField';
 
 export interface PassphraseInput {
   passphrase: string;

@@ -8,7 +8,7 @@ import { Screen } from '../../../components/Screen';
 import { useAnnouncement } from '../../../components/useAnnouncement';
 import type { ExportResult } from '../../context/export/exportAccount';
 import { useExportSharing } from '../../hooks/exportImport/useExportSharing';
-import { DiscardGuard } from '../account/DiscardGuard';
+import { DiscardGuard } from '../form/DiscardGuard';
 import { CountRow } from './CountRow';
 
 interface ExportReadyProps {

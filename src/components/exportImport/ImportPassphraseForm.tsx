@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
-import { PasswordField } from '../account/PasswordField';
+import { PasswordField } from '../form/PasswordField';
 
 interface ImportPassphraseFormProps {
   header: ReactNode;

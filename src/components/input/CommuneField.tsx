@@ -13,7 +13,7 @@ import { FreeTextField } from '../form/FreeTextField';
 import { CommuneSuggestions } from './CommuneSuggestions';
 import { PostcodeInput } from './PostcodeInput';
 
-interface CommuneFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
+interface CommuneFieldProps extends Pick<TextFieldProps, 'label' | 'error' | 'autoFocus' | 'onNext' | 'ref'> {
   value: City;
   onChange(city: City): void;
   /** False where a postcode is of no use, as for a birthplace. */
@@ -33,9 +33,6 @@ export function CommuneField({
   value,
   onChange,
   asksPostcode = true,
-  hint,
-  onFocus,
-  onBlur,
   ...fieldProps
 }: CommuneFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -81,20 +78,12 @@ export function CommuneField({
         autoCapitalize="words"
         {...fieldProps}
         value={query ?? (showsPostcode ? formatCityWithPostcode(value) : value.name)}
-        hint={isFreeText && !isSearching ? t('input.commune.notListed') : hint}
-        warning={
-          query && value.name === '' && !isFocused ? t('input.commune.nameMissing') : fieldProps.warning
-        }
+        hint={isFreeText && !isSearching ? t('input.commune.notListed') : undefined}
+        warning={query && value.name === '' && !isFocused ? t('input.commune.nameMissing') : undefined}
         trailing={<Icon name="magnify" color="muted" />}
         onChangeText={handleChangeText}
-        onFocus={(event) => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={(event) => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
       />
       {query !== null && (
         <CommuneSuggestions

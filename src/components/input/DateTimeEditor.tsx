@@ -48,13 +48,13 @@ export function DateTimeEditor({
     else onChange(newValue);
   }
 
-  function submit(): void {
+  function submitEntry(): void {
     if (editor.timestamp === null) return;
     onChange(editor.timestamp);
     onClose();
   }
 
-  function cancel(): void {
+  function cancelEntry(): void {
     if (initialOnCancel) initialOnCancel();
     else storeTimestamp(initialTimestamp);
     onClose();
@@ -96,7 +96,7 @@ export function DateTimeEditor({
             value={editor.time}
             parse={parseTimeOfDay}
             onChange={(time) => editor.updateEntry({ time })}
-            onSubmitEditing={submit}
+            onSubmitEditing={submitEntry}
           />
         </View>
       </View>
@@ -116,13 +116,13 @@ export function DateTimeEditor({
         />
       )}
       <View style={styles.actions}>
-        <Button variant="text" label={t('common.cancel')} onPress={cancel} />
+        <Button variant="text" label={t('common.cancel')} onPress={cancelEntry} />
         <Button
           variant="text"
           icon="check"
           label={t('input.dateTime.done')}
           isDisabled={editor.timestamp === null}
-          onPress={submit}
+          onPress={submitEntry}
         />
       </View>
     </View>

@@ -8,7 +8,10 @@ import type { ParseResult } from '../../utils/parse/parseResult';
 /** Unfinished text is not an error until the typing pauses for this long or the field loses the focus. */
 const ERROR_DELAY_MS = 2000;
 
-interface ParsedFieldProps extends Omit<TextFieldProps, 'value' | 'onChange' | 'onChangeText'> {
+interface ParsedFieldProps extends Omit<
+  TextFieldProps,
+  'value' | 'onChange' | 'onChangeText' | 'onBlur' | 'error'
+> {
   value: string | null;
   parse(text: string): ParseResult<string>;
   /** How a value is written in the field. `parse` must accept the result. */
@@ -23,8 +26,6 @@ export function ParsedField({
   parse,
   format = String,
   onChange,
-  error,
-  onBlur,
   ...fieldProps
 }: ParsedFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -62,12 +63,11 @@ export function ParsedField({
       maxLength={MAX_TEXT_LENGTH}
       {...fieldProps}
       value={text}
-      error={hasVisibleError ? t(result.errorKey) : error}
+      error={hasVisibleError ? t(result.errorKey) : undefined}
       onChangeText={handleChangeText}
-      onBlur={(event) => {
+      onBlur={() => {
         setIsTyping(false);
         if (result.ok) setText(format(result.value));
-        onBlur?.(event);
       }}
     />
   );

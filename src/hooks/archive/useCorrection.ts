@@ -1,10 +1,9 @@
 import { useRef } from 'react';
 
-import { useServices } from '../../context/ServicesContext';
-import { useIdentifiers } from '../../context/useIdentifiers';
 import { createCorrectionDraft, findOpenCorrection } from '../../utils/archive/correction';
 import type { DraftDossier } from '../../utils/dossier/schema';
-import { useAccountActions, useAccountState } from '../useAccount';
+import { useAddDraft } from '../dossier/useAddDraft';
+import { useAccountState } from '../useAccount';
 import type { VerifiedDossier } from './useSealedDossier';
 
 export interface Correction {
@@ -14,10 +13,7 @@ export interface Correction {
 }
 
 export function useCorrection({ seal, content, deviceSecret }: VerifiedDossier): Correction {
-  const { clock } = useServices();
-  const { generateId, createDraftRecord } = useIdentifiers();
-  const { addDraft } = useAccountActions();
-  const deviceId = useAccountState((state) => state.deviceId);
+  const addDraft = useAddDraft();
   const openCorrection = useAccountState((state) =>
     findOpenCorrection(Object.values(state.drafts), seal.verifyToken, state.deviceId),
   );
@@ -25,14 +21,8 @@ export function useCorrection({ seal, content, deviceSecret }: VerifiedDossier):
   const createdDraft = useRef<DraftDossier | null>(null);
 
   function createCorrection(): DraftDossier {
-    if (createdDraft.current !== null) return createdDraft.current;
-    const id = generateId();
-    const dossier = createCorrectionDraft(seal, content, { id, deviceId, createdAt: clock.getTimestamp() });
-    const record = createDraftRecord(dossier);
-    const { hmacKey } = record.deviceSecret;
-    addDraft(deviceSecret ? { ...record, deviceSecret: { ...deviceSecret, hmacKey } } : record);
-    createdDraft.current = dossier;
-    return dossier;
+    createdDraft.current ??= addDraft((fields) => createCorrectionDraft(seal, content, fields), deviceSecret);
+    return createdDraft.current;
   }
 
   return { openCorrection, createCorrection };

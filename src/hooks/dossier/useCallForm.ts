@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
-import { useIdentifiers } from '../../context/useIdentifiers';
+import { useRecordFactory } from '../../context/useRecordFactory';
 import { type CallRecipient, findCall, removeCall, saveCall } from '../../utils/dossier/calls';
 import type { CallLog } from '../../utils/seal/v1/dossier';
 import { useReadDossier, useUpdateDossier } from './useDraft';
@@ -33,7 +33,7 @@ function isCompleteCall(values: CallValues): values is CallLog {
 /** The call enters the dossier once its recipient and result are known; every later edit is saved at once. */
 export function useCallForm({ dossierId, callId, callRecipient }: CallFormParams): CallForm {
   const { clock } = useServices();
-  const { generateId } = useIdentifiers();
+  const { generateId } = useRecordFactory();
   const readDossier = useReadDossier(dossierId);
   const updateDossier = useUpdateDossier(dossierId);
   const [values, setValues] = useState<CallValues>(() => {

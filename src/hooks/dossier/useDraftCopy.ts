@@ -1,8 +1,7 @@
-import { useServices } from '../../context/ServicesContext';
-import { useIdentifiers } from '../../context/useIdentifiers';
 import { copyDraft, findLocalCopy } from '../../utils/dossier/copyDraft';
 import type { DraftDossier } from '../../utils/dossier/schema';
-import { useAccountActions, useAccountState } from '../useAccount';
+import { useAccountState } from '../useAccount';
+import { useAddDraft } from './useAddDraft';
 
 interface DraftCopy {
   /** The version of the draft that this device already holds, if any. */
@@ -11,22 +10,17 @@ interface DraftCopy {
 }
 
 export function useDraftCopy(dossier: DraftDossier): DraftCopy {
-  const { clock } = useServices();
-  const { generateId, createDraftRecord } = useIdentifiers();
-  const { addDraft } = useAccountActions();
-  const deviceId = useAccountState((state) => state.deviceId);
+  const addDraft = useAddDraft();
   const localCopy = useAccountState((state) =>
     findLocalCopy(
       Object.values(state.drafts).map((record) => record.dossier),
       dossier,
-      deviceId,
+      state.deviceId,
     ),
   );
 
   function createCopy(): DraftDossier {
-    const copy = copyDraft(dossier, { id: generateId(), deviceId }, clock.getTimestamp());
-    addDraft(createDraftRecord(copy));
-    return copy;
+    return addDraft((fields) => copyDraft(dossier, fields, fields.createdAt));
   }
 
   return { localCopy, createCopy };

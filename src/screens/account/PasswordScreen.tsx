@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { DiscardGuard } from '../../components/account/DiscardGuard';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { usePasswordForm } from '../../hooks/account/usePasswordForm';
 import type { RootScreenProps } from '../navigation/stack';
 import { PasswordSteps } from './PasswordSteps';

@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { AuthFailureNotice } from '../../components/account/AuthFailureNotice';
-import { PasswordField } from '../../components/account/PasswordField';
+import { PasswordField } from '../../components/form/PasswordField';
 import type { PasswordForm } from '../../hooks/account/usePasswordForm';
 import { MIN_PASSWORD_LENGTH } from '../../utils/auth/credentials';
 import { CodeScreen } from './CodeScreen';

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BrandHeader } from '../../../components/BrandHeader';
 import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { Notice } from '../../../components/Notice';
@@ -11,7 +10,7 @@ import { Section } from '../../../components/Section';
 import { IdentityCard } from '../../components/account/IdentityCard';
 import { ReadOnlyNotice } from '../../components/account/ReadOnlyNotice';
 import { SignOutButton } from '../../components/account/SignOutButton';
-import { SyncBadge } from '../../components/sync/SyncBadge';
+import { TabHeader } from '../../components/shell/TabHeader';
 import { useCanEdit } from '../../hooks/account/useCanEdit';
 import { useNurse } from '../../hooks/account/useProfile';
 import { useSessionEmail } from '../../hooks/account/useSession';
@@ -23,14 +22,9 @@ export function ProfileScreen(): ReactNode {
   const canEdit = useCanEdit();
   const email = useSessionEmail();
   const isSignatureOutdated = useNurse().signatureVersion < CURRENT_SIGNATURE_VERSION;
-  const openSyncStatus = (): void => navigate('SyncStatus');
 
   return (
-    <Screen
-      hasTabBar
-      header={<BrandHeader trailing={<SyncBadge onPress={openSyncStatus} />} />}
-      title={t('account.profile.title')}
-    >
+    <Screen hasTabBar header={<TabHeader />} title={t('account.profile.title')}>
       <ReadOnlyNotice />
       {canEdit && isSignatureOutdated && (
         <Notice
@@ -46,7 +40,7 @@ export function ProfileScreen(): ReactNode {
           <ListRow
             icon="cloud-sync-outline"
             title={t('account.profile.syncStatus')}
-            onPress={openSyncStatus}
+            onPress={() => navigate('SyncStatus')}
           />
           <ListRow
             icon="tray-arrow-up"

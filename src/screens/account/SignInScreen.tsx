@@ -9,8 +9,8 @@ import { Screen } from '../../../components/Screen';
 import { TextField } from '../../../components/TextField';
 import { SPACING } from '../../../components/theme/tokens';
 import { AuthFailureNotice } from '../../components/account/AuthFailureNotice';
-import { PasswordField } from '../../components/account/PasswordField';
 import { Wordmark } from '../../components/account/Wordmark';
+import { PasswordField } from '../../components/form/PasswordField';
 import { useSignInForm } from '../../hooks/account/useSignInForm';
 import { CodeScreen } from './CodeScreen';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { DiscardGuard } from '../../components/account/DiscardGuard';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { SignaturePad } from '../../components/signature/SignaturePad';
 import { useUpdateProfile } from '../../hooks/account/useProfile';
 import { useSignatureDraft } from '../../hooks/account/useSignatureDraft';

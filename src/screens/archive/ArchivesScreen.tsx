@@ -2,25 +2,23 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { BrandHeader } from '../../../components/BrandHeader';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { ArchiveList } from '../../components/archive/ArchiveList';
 import { ArchivePlaceholder } from '../../components/archive/ArchivePlaceholder';
+import { TabHeader } from '../../components/shell/TabHeader';
 import { RestoreProgress } from '../../components/sync/RestoreProgress';
-import { SyncBadge } from '../../components/sync/SyncBadge';
 import { useArchive } from '../../hooks/archive/useArchive';
 
 export function ArchivesScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const archive = useArchive();
-  const header = <BrandHeader trailing={<SyncBadge onPress={() => navigation.navigate('SyncStatus')} />} />;
 
   if (archive.status === 'ready' && archive.items.length > 0) {
     return (
-      <Screen header={header} hasTabBar isScrollable={false}>
+      <Screen header={<TabHeader />} hasTabBar isScrollable={false}>
         <ArchiveList
           items={archive.items}
           notice={<RestoreProgress />}
@@ -30,7 +28,7 @@ export function ArchivesScreen(): ReactNode {
     );
   }
   return (
-    <Screen header={header} hasTabBar title={t('archive.list.title')}>
+    <Screen header={<TabHeader />} hasTabBar title={t('archive.list.title')}>
       <RestoreProgress />
       {archive.status !== 'ready' && <ArchivePlaceholder archive={archive} />}
       {archive.status === 'ready' && archive.isComplete && (

@@ -23,7 +23,7 @@ export function IdScanReview({ dossierId, fields, onRescan, onClose }: IdScanRev
   const { items, acceptedFields, setFieldAccepted, fillForm } = useScanReview(dossierId, fields);
   useAnnouncement(t('capture.review.title'));
 
-  function confirm(): void {
+  function confirmReview(): void {
     fillForm();
     onClose();
   }
@@ -36,7 +36,7 @@ export function IdScanReview({ dossierId, fields, onRescan, onClose }: IdScanRev
       footer={
         <Button
           label={t(acceptedFields.length > 0 ? 'capture.review.fill' : 'capture.review.keepAll')}
-          onPress={confirm}
+          onPress={confirmReview}
         />
       }
     >

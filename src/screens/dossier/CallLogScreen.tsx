@@ -28,7 +28,7 @@ export function CallLogScreen({ navigation, route }: RootScreenProps<'CallLog'>)
 
   return (
     <Screen
-      header={<ScreenHeader onBack={() => navigation.goBack()} label={t('dossier.calls.add')} />}
+      header={<ScreenHeader onBack={navigation.goBack} label={t('dossier.calls.add')} />}
       title={t('dossier.calls.title')}
       footer={
         <>

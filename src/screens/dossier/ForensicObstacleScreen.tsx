@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
 import { ScreenHeader } from '../../../components/ScreenHeader';
-import { DiscardGuard } from '../../components/account/DiscardGuard';
 import { WithdrawalSheet } from '../../components/dossier/WithdrawalSheet';
+import { DiscardGuard } from '../../components/form/DiscardGuard';
 import { FreeTextField } from '../../components/form/FreeTextField';
 import { useDraft, useUpdateDossier } from '../../hooks/dossier/useDraft';
 import { useOutcomeConfirmation } from '../../hooks/dossier/useOutcomeConfirmation';
@@ -45,10 +45,7 @@ export function ForensicObstacleScreen({
   return (
     <Screen
       header={
-        <ScreenHeader
-          onBack={() => navigation.goBack()}
-          label={t('dossier.refusal.kinds.forensic_obstacle')}
-        />
+        <ScreenHeader onBack={navigation.goBack} label={t('dossier.refusal.kinds.forensic_obstacle')} />
       }
       title={t('dossier.obstacle.title')}
       subtitle={t('dossier.obstacle.subtitle')}

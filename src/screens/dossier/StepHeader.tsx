@@ -20,7 +20,7 @@ export function StepHeader({ dossierId, phase, label }: StepHeaderProps): ReactN
   const navigation = useNavigation();
   return (
     <ScreenHeader
-      onBack={() => navigation.goBack()}
+      onBack={navigation.goBack}
       label={label ?? t(`dossier.stages.${phase}`)}
       trailing={<DraftMenu dossierId={dossierId} phase={phase} />}
     >

@@ -6,9 +6,9 @@ import { FieldMessage } from '../../../../components/FieldMessage';
 import { Notice } from '../../../../components/Notice';
 import { Section } from '../../../../components/Section';
 import { ValueRow } from '../../../../components/ValueRow';
-import { useOpenSettings } from '../../../hooks/capture/useOpenSettings';
 import { useDraft } from '../../../hooks/dossier/useDraft';
 import { usePosition } from '../../../hooks/dossier/usePosition';
+import { useOpenSettings } from '../../../hooks/useOpenSettings';
 import { canRecordPosition } from '../../../utils/dossier/position';
 import { describePosition } from '../describePosition';
 

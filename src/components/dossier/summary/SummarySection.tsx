@@ -21,20 +21,16 @@ export function SummarySection({ title, rows, onEdit }: SummarySectionProps): Re
     <Section title={title}>
       <Card>
         {rows.map(({ label, value, valueVariant, isOptional }, index) => {
-          const action = index === 0 ? editAction : undefined;
-          if (value !== null && hasText(value)) {
-            return (
-              <ValueRow key={label} label={label} value={value} valueVariant={valueVariant} action={action} />
-            );
-          }
-          if (isOptional) return null;
+          const isRecorded = value !== null && hasText(value);
+          if (isOptional && !isRecorded) return null;
           return (
             <ValueRow
               key={label}
               label={label}
-              value={t('common.notRecorded')}
-              valueColor="muted"
-              action={action}
+              value={isRecorded ? value : t('common.notRecorded')}
+              valueVariant={isRecorded ? valueVariant : undefined}
+              valueColor={isRecorded ? undefined : 'muted'}
+              action={index === 0 ? editAction : undefined}
             />
           );
         })}

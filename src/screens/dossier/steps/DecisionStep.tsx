@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { ChoiceGroup, ChoiceRow } from '../../../../components/ChoiceRow';
 import { FieldMessage } from '../../../../components/FieldMessage';
-import type { IconName } from '../../../../components/Icon';
 import { Section } from '../../../../components/Section';
+import { describeOutcome } from '../../../components/archive/describeIntervention';
 import { CallList } from '../../../components/dossier/decision/CallList';
 import { WithdrawalSheet } from '../../../components/dossier/WithdrawalSheet';
 import { useDraft, useUpdateDossier } from '../../../hooks/dossier/useDraft';
@@ -16,12 +16,6 @@ import { getNextStep } from '../../../utils/dossier/steps';
 import { formatTimestamp } from '../../../utils/format/timestamp';
 import { type Outcome, OUTCOMES } from '../../../utils/seal/v1/dossier';
 import { StepLayout, type StepProps } from '../StepLayout';
-
-const OUTCOME_ICONS: Record<Outcome, IconName> = {
-  certified: 'file-sign',
-  doctor_called: 'phone-outline',
-  refused: 'scale-balance',
-};
 
 export function DecisionStep(step: StepProps): ReactNode {
   const { t } = useTranslation();
@@ -67,7 +61,7 @@ export function DecisionStep(step: StepProps): ReactNode {
         {OUTCOMES.map((option) => (
           <ChoiceRow
             key={option}
-            icon={OUTCOME_ICONS[option]}
+            icon={describeOutcome(t, option).icon}
             title={t(`dossier.decision.options.${option}`)}
             description={describeOption(option)}
             isSelected={option === outcome}

@@ -1,13 +1,11 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '../../../../components/AppText';
 import { Card } from '../../../../components/Card';
 import { CheckboxRow } from '../../../../components/CheckboxRow';
 import { ChoiceChips } from '../../../../components/ChoiceChips';
 import { Notice } from '../../../../components/Notice';
-import { SPACING } from '../../../../components/theme/tokens';
+import { Question } from '../../../../components/Question';
 import { YesNoQuestion } from '../../../../components/YesNoQuestion';
 import { useDraft, useUpdateDossier } from '../../../hooks/dossier/useDraft';
 import {
@@ -16,16 +14,6 @@ import {
   toggleNotifiedParty,
 } from '../../../utils/dossier/handover';
 import { StepLayout, type StepProps } from '../StepLayout';
-
-/** Labels `children` as `YesNoQuestion` labels its options. */
-function Question({ question, children }: PropsWithChildren<{ question: string }>): ReactNode {
-  return (
-    <View style={styles.question}>
-      <AppText>{question}</AppText>
-      {children}
-    </View>
-  );
-}
 
 export function HandoverStep(step: StepProps): ReactNode {
   const { t } = useTranslation();
@@ -77,5 +65,3 @@ export function HandoverStep(step: StepProps): ReactNode {
     </StepLayout>
   );
 }
-
-const styles = StyleSheet.create({ question: { gap: SPACING.sm } });

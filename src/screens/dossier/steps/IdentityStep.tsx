@@ -6,7 +6,7 @@ import { Button } from '../../../../components/Button';
 import { CivilStatusFields } from '../../../components/dossier/identity/CivilStatusFields';
 import { DeathCitySection } from '../../../components/dossier/identity/DeathCitySection';
 import { HomeAddressSection } from '../../../components/dossier/identity/HomeAddressSection';
-import { IdentifierSection } from '../../../components/dossier/identity/IdentifierSection';
+import { IdentifierFields } from '../../../components/dossier/identity/IdentifierFields';
 import { StepLayout, type StepProps } from '../StepLayout';
 import { useDraftNavigation } from '../useDraftNavigation';
 
@@ -30,7 +30,7 @@ export function IdentityStep(step: StepProps): ReactNode {
       />
       <DeathCitySection dossierId={dossierId} autoFocus={focusedItem === 'deathCity'} />
       <HomeAddressSection dossierId={dossierId} />
-      <IdentifierSection dossierId={dossierId} />
+      <IdentifierFields dossierId={dossierId} />
     </StepLayout>
   );
 }

@@ -12,7 +12,7 @@ import { FreeTextField } from '../../form/FreeTextField';
 import { ParsedField } from '../../input/ParsedField';
 
 /** The identifiers that stay on the device. */
-export function IdentifierSection({ dossierId }: { dossierId: string }): ReactNode {
+export function IdentifierFields({ dossierId }: { dossierId: string }): ReactNode {
   const { t } = useTranslation();
   const { ssn, idDocLabel, idNumber } = useDraft(dossierId, (record) => record.deviceSecret);
   const { updateDraft } = useAccountActions();

@@ -1,4 +1,4 @@
-import { useServices } from '../../context/ServicesContext';
+import { useServices } from '../context/ServicesContext';
 
 /** Returns a function that opens the app's page in the system settings. */
 export function useOpenSettings(): () => Promise<void> {

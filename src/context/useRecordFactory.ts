@@ -4,13 +4,12 @@ import { createDraftRecord, generateUuid } from '../services/identifiers';
 import type { DraftDossier, DraftRecord } from '../utils/dossier/schema';
 import { useServices } from './ServicesContext';
 
-interface Identifiers {
+interface RecordFactory {
   generateId(): string;
-
   createDraftRecord(dossier: DraftDossier): DraftRecord;
 }
 
-export function useIdentifiers(): Identifiers {
+export function useRecordFactory(): RecordFactory {
   const { random } = useServices();
   return useMemo(
     () => ({
