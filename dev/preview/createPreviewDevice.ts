@@ -10,7 +10,7 @@ import {
   createFakeScreenPrivacy,
 } from '../../test/fakes/device/fakeSystem';
 import { createJavaScriptKeyDerivation } from '../../test/fakes/device/javaScriptKeyDerivation';
-import { createFakeAudio } from './fakes/audio';
+import { createPreviewAudio } from './fakes/previewAudio';
 import { previewDocumentPicker, previewFiles } from './fakes/previewFiles';
 import { createPreviewNetwork } from './fakes/previewNetwork';
 import { previewLinking, previewSharing } from './fakes/previewOutputs';
@@ -22,7 +22,7 @@ import {
   previewLocalAuthentication,
   previewLocation,
 } from './fakes/previewSystem';
-import { createFakeTextCamera } from './fakes/textCamera';
+import { createPreviewTextCamera } from './fakes/previewTextCamera';
 
 /** The phone's own service where its library supports browsers, and a fake everywhere else. */
 export function createPreviewDevice(): DeviceServices {
@@ -47,7 +47,7 @@ export function createPreviewDevice(): DeviceServices {
     screenPrivacy: createFakeScreenPrivacy(),
     backgroundTask: createFakeBackgroundTask(),
     keyDerivation: createJavaScriptKeyDerivation(),
-    audio: createFakeAudio(),
-    textCamera: createFakeTextCamera(),
+    audio: createPreviewAudio(),
+    textCamera: createPreviewTextCamera(),
   };
 }

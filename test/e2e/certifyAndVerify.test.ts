@@ -47,7 +47,9 @@ test(
     await sealDossier(app.page);
     await waitForPublicationState(app.page, 'pending');
     const fingerprint = await readFingerprint(app.page);
-    const pdf = await readPdf((await shareAttestation(app)).bytes);
+    const { fileName, bytes } = await shareAttestation(app);
+    const pdf = await readPdf(bytes);
+    expect(fileName).toBe(`attestation-${fingerprint.slice(0, 8).toUpperCase()}.pdf`);
     expect(pdf).toMatchObject({ pageCount: 1, pageSize: { width: 595, height: 842 } });
     expect(pdf.text).toContain('DELORME');
     expect(pdf.qrContent).toMatch(new RegExp(`^${VERIFICATION_BASE_URL}/v/[\\w-]{22}$`));

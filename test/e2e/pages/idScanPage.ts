@@ -7,7 +7,7 @@ export async function openIdScan(page: Page): Promise<void> {
   await waitForHeading(page, 'Scanner la pièce');
 }
 
-/** Stands for holding a document in front of the camera. */
+/** Simulates holding a document in front of the camera. */
 export async function showSpecimen(
   page: Page,
   specimenName: 'Old card' | 'Card front' | 'Card back' | 'Passport',

@@ -40,7 +40,7 @@ const CONTROL_STYLE: CSSProperties = {
 };
 
 /** Shows no picture. Each button, or pasted text, is one frame for the app's real parser. */
-function FakeTextCamera({ isTorchOn, onText }: TextCameraProps): ReactNode {
+function PreviewTextCamera({ isTorchOn, onText }: TextCameraProps): ReactNode {
   return (
     <div lang="en" style={{ ...PANEL_STYLE, background: isTorchOn ? DARK_COLORS.divider : undefined }}>
       <strong style={{ gridColumn: '1 / -1' }}>Fake camera, made-up IDs</strong>
@@ -66,6 +66,9 @@ function FakeTextCamera({ isTorchOn, onText }: TextCameraProps): ReactNode {
   );
 }
 
-export function createFakeTextCamera(): TextCameraService {
-  return { requestPermission: async () => getDeviceSettings().cameraPermission, TextCamera: FakeTextCamera };
+export function createPreviewTextCamera(): TextCameraService {
+  return {
+    requestPermission: async () => getDeviceSettings().cameraPermission,
+    TextCamera: PreviewTextCamera,
+  };
 }

@@ -6,7 +6,7 @@ import { showNotice } from '../showNotice';
 const PLAYBACK_DURATION_MS = 3000;
 
 /** Records no sound. A phone call is simulated by sending the app to the background. */
-export function createFakeAudio(): AudioService {
+export function createPreviewAudio(): AudioService {
   return {
     requestPermission: async () => getDeviceSettings().microphonePermission,
     async startRecording() {
