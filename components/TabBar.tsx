@@ -8,7 +8,7 @@ import { SPACING } from './theme/tokens';
 import { useColors } from './theme/useColors';
 import { Touchable } from './Touchable';
 
-export interface Tab {
+interface Tab {
   label: string;
   icon: IconName;
   isSelected: boolean;

@@ -11,7 +11,7 @@ export const buildSettingsSchema = z.object({
     .regex(/^https:\/\/[\w.-]+\/?$/, 'must be an https origin without a path')
     .transform((url) => url.replace(/\/$/, '')),
 });
-export type BuildSettings = z.infer<typeof buildSettingsSchema>;
+type BuildSettings = z.infer<typeof buildSettingsSchema>;
 
 /** Marks the values of `.env.example`, which are enough to bundle the app and not to run it. */
 const PLACEHOLDER_MARKER = 'placeholder';

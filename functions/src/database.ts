@@ -1,6 +1,6 @@
 import { type CollectionReference, getFirestore } from 'firebase-admin/firestore';
 
-export type CollectionName = 'roles' | 'dossiers' | 'seals' | 'supersessions' | 'signInCodes' | 'rateLimits';
+type CollectionName = 'roles' | 'dossiers' | 'seals' | 'supersessions' | 'signInCodes' | 'rateLimits';
 
 export function getCollection(collectionName: CollectionName): CollectionReference {
   return getFirestore().collection(collectionName);

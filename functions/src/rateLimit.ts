@@ -16,7 +16,7 @@ export const HOURLY_LIMITS = {
 };
 export type RateLimitName = keyof typeof HOURLY_LIMITS;
 
-export interface RateLimit {
+interface RateLimit {
   isExhausted: boolean;
   recordHit(): void;
 }

@@ -8,7 +8,7 @@ import { ExportError } from '../../src/utils/export/exportError';
 import { type ExportFile, inspectExport, unlockExport } from '../../src/utils/export/exportReader';
 import type { ByteSource } from '../../src/utils/export/zipReader';
 
-export interface DecryptOptions {
+interface DecryptOptions {
   exportPath: string;
   outputDirectory: string;
   /** Recovers the intact files of a damaged export. By default, nothing is written. */
@@ -16,7 +16,7 @@ export interface DecryptOptions {
   readPassphrase(): Promise<string>;
 }
 
-export interface DecryptResult {
+interface DecryptResult {
   writtenFileCount: number;
   damagedFilePaths: string[];
 }

@@ -5,7 +5,7 @@ import type { FirebaseConnection } from './firebase/connection';
 import { createFirebaseTranscription } from './firebase/transcription';
 import type { AppConfig, Services } from './types';
 
-export interface ServiceDependencies {
+interface ServiceDependencies {
   device: DeviceServices;
   connection: FirebaseConnection;
   config: AppConfig;

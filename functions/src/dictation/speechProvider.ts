@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { isLoopbackHost } from '../isLoopbackHost';
 
-export type SpeechResult =
+type SpeechResult =
   | { status: 'transcribed'; text: string }
   /** `cause` is safe to log: it holds neither the audio nor the provider's reply. */
   | { status: 'failed'; cause: 'timeout' | 'connection_error' | 'malformed_reply' | `http_${number}` };

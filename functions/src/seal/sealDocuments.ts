@@ -8,7 +8,7 @@ export interface Publication {
   seal: Seal;
 }
 
-export interface SealedDossierDocument {
+interface SealedDossierDocument {
   authUid: string;
   status: 'sealed';
   sealedContent: string;
@@ -16,7 +16,7 @@ export interface SealedDossierDocument {
 }
 
 /** `seals/{verifyToken}` without `receivedAt`, the only field that does not derive from the seal. */
-export interface SealDocument extends Pick<Seal, 'sealedAt' | 'fingerprint' | 'attestationFingerprint'> {
+interface SealDocument extends Pick<Seal, 'sealedAt' | 'fingerprint' | 'attestationFingerprint'> {
   dossierId: string;
   authUid: string;
   supersededToken: string | null;

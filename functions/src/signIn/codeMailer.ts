@@ -8,7 +8,7 @@ import { isLoopbackHost } from '../isLoopbackHost';
 const IMPLICIT_TLS_PORT = 465;
 const SMTP_TIMEOUT_MS = 10_000;
 
-export interface SmtpSettings {
+interface SmtpSettings {
   host: string;
   port: number;
   user: string;

@@ -8,7 +8,7 @@ import { getCollection } from '../database';
 import { readRateLimit } from '../rateLimit';
 import { computeKeyedHash } from './keyedHash';
 
-export type RedemptionResult = 'redeemed' | 'invalid_code' | 'too_many_attempts';
+type RedemptionResult = 'redeemed' | 'invalid_code' | 'too_many_attempts';
 
 const storedCodeSchema = z
   .object({ codeHash: z.string(), expiresAt: z.custom<Timestamp>((value) => value instanceof Timestamp) })

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { formatBirthDate } from '../../../src/utils/format/birthDate';
 import { formatSurname } from '../../../src/utils/format/names';
+import { formatPartialDate } from '../../../src/utils/format/partialDate';
 import type { Deceased } from '../../../src/utils/seal/v1/dossier';
 import { buildDeceased } from '../../../test/builders/dossiers';
 import { isFormComplete, isSameIdentity, parseIdentityForm } from './identityForm';
@@ -50,7 +50,9 @@ test('matches any identity typed as the attestation prints it', () => {
     fc.property(surnames, dates, fc.constantFrom(4, 7, 10), (surname, date, dateLength) => {
       const birthDate = date.toISOString().slice(0, dateLength);
 
-      expect(isMatch(formatSurname(surname), formatBirthDate(birthDate), { surname, birthDate })).toBe(true);
+      expect(isMatch(formatSurname(surname), formatPartialDate(birthDate), { surname, birthDate })).toBe(
+        true,
+      );
     }),
     { seed: 1 },
   );

@@ -3,7 +3,7 @@ import type { Verification } from '../seal/readVerification';
 import type { IdentityForm } from './identityForm';
 
 /** Everything that a visitor learns from a token alone. */
-export type SealResult =
+type SealResult =
   | { status: 'valid' | 'superseded'; sealedAt: string; surnameInitial: string | null }
   | { status: 'altered' | 'pending'; sealedAt: null; surnameInitial: null };
 
@@ -12,7 +12,7 @@ export type MatchResult =
   | { status: 'no_match' | 'invalid_input'; form: IdentityForm }
   | { status: 'rate_limited' };
 
-export interface ErrorResult {
+interface ErrorResult {
   status: 'malformed_link' | 'unavailable';
 }
 

@@ -7,8 +7,8 @@ import { Section } from '../../../components/Section';
 import { Sheet } from '../../../components/Sheet';
 import type { ArchiveItem } from '../../utils/archive/archiveItems';
 import { listArchivePeriods, type PeriodUnit } from '../../utils/archive/archiveRows';
-import { formatBirthDate as formatPartialDate } from '../../utils/format/birthDate';
 import { formatMonthName } from '../../utils/format/monthName';
+import { formatPartialDate } from '../../utils/format/partialDate';
 
 interface ArchiveDateSheetProps {
   /** Newest first. */

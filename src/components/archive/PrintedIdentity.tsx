@@ -5,8 +5,8 @@ import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { ValueRow } from '../../../components/ValueRow';
 import { formatPrintedCity } from '../../utils/attestation/attestationFacts';
-import { formatBirthDate } from '../../utils/format/birthDate';
 import { formatFirstNames, formatSurname } from '../../utils/format/names';
+import { formatPartialDate } from '../../utils/format/partialDate';
 import type { DossierData } from '../../utils/seal/v1/dossier';
 import { hasText } from '../../utils/seal/v1/requirements';
 
@@ -32,7 +32,7 @@ export function PrintedIdentity({ dossier }: { dossier: DossierData }): ReactNod
         <ValueRow
           label={t('dossier.sections.birth')}
           value={t('dossier.sections.birthValue', {
-            birthDate: birthDate === null ? t('common.notRecorded') : formatBirthDate(birthDate),
+            birthDate: birthDate === null ? t('common.notRecorded') : formatPartialDate(birthDate),
             birthCity: formatPrintedCity(birthCity),
           })}
         />

@@ -6,7 +6,7 @@ import { AppText } from '../../../components/AppText';
 import { CheckboxRow } from '../../../components/CheckboxRow';
 import { rowStyles } from '../../../components/rowStyles';
 import { StatusTag } from '../../../components/StatusTag';
-import { formatBirthDate } from '../../utils/format/birthDate';
+import { formatPartialDate } from '../../utils/format/partialDate';
 import type { ScanReviewItem } from '../../utils/idDocument/scannedValues';
 
 interface ScanReviewRowProps {
@@ -21,7 +21,7 @@ export function ScanReviewRow({ item, isAccepted, onChange }: ScanReviewRowProps
 
   function formatValue(value: string): string {
     if (field === 'sex' && (value === 'F' || value === 'M')) return t(`domain.sexes.${value}`);
-    return field === 'birthDate' ? formatBirthDate(value) : value;
+    return field === 'birthDate' ? formatPartialDate(value) : value;
   }
 
   const label = t(`capture.review.fields.${field}`);

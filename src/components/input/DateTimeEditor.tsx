@@ -8,7 +8,7 @@ import { FieldMessage } from '../../../components/FieldMessage';
 import { useKeyboardClearance } from '../../../components/keyboardClearance';
 import { SPACING } from '../../../components/theme/tokens';
 import { useDateTimeEditor } from '../../hooks/input/useDateTimeEditor';
-import { formatBirthDate } from '../../utils/format/birthDate';
+import { formatPartialDate } from '../../utils/format/partialDate';
 import { parseTimeOfDay } from '../../utils/parse/timeOfDay';
 import { ParsedField } from './ParsedField';
 
@@ -80,7 +80,7 @@ export function DateTimeEditor({
             selectTextOnFocus
             value={editor.date}
             parse={editor.parseDate}
-            format={formatBirthDate}
+            format={formatPartialDate}
             onChange={(date) => editor.updateEntry({ date })}
             onNext={() => timeInputRef.current?.focus()}
           />

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { renderField } from '../../../test/support/renderField';
-import { formatBirthDate } from '../../utils/format/birthDate';
+import { formatPartialDate } from '../../utils/format/partialDate';
 import { parseBirthDate } from '../../utils/parse/birthDate';
 import { ParsedField } from './ParsedField';
 
@@ -13,7 +13,7 @@ function renderBirthDate(initialValue: string | null = null) {
       label="Birth date"
       value={value}
       parse={(text) => parseBirthDate(text, '2027-01-10')}
-      format={formatBirthDate}
+      format={formatPartialDate}
       onChange={setValue}
     />
   ));

@@ -22,7 +22,7 @@ export interface ExportRequest extends TaskControl {
   archiveEntries: ArchiveEntry[];
 }
 
-export interface ExportContents {
+interface ExportContents {
   sealedDossierIds: string[];
   draftCount: number;
   attestationCount: number;

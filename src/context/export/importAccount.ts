@@ -10,7 +10,7 @@ export interface ImportProgress extends Progress {
   phase: 'checking' | 'adding';
 }
 
-export interface ImportRequest {
+interface ImportRequest {
   lockedExport: LockedExport;
   passphrase: string;
   authUid: string;

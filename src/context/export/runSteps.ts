@@ -11,7 +11,7 @@ export interface TaskControl {
 /** Yielding after every step would cost a frame each time. */
 const YIELD_INTERVAL_MS = 100;
 
-export function throwIfAborted(signal: AbortSignal): void {
+function throwIfAborted(signal: AbortSignal): void {
   if (signal.aborted) throw new Error('Task aborted');
 }
 

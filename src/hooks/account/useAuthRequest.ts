@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 
 import { type AuthFailureReason, getAuthFailureReason } from '../../utils/auth/authError';
 
-export interface AuthRequest<Name extends string> {
+interface AuthRequest<Name extends string> {
   /** Name of the request in flight. */
   pendingName: Name | null;
   failureReason: AuthFailureReason | null;

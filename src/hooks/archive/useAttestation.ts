@@ -8,7 +8,7 @@ import type { VerifiedDossier } from './useSealedDossier';
 
 const FILE_NAME_FINGERPRINT_LENGTH = 8;
 
-export interface Attestation {
+interface Attestation {
   status: 'idle' | 'sharing' | 'failed';
   /** Renders and stores the PDF without making the screen wait. */
   prepare(): void;

@@ -6,7 +6,7 @@ import { useAddDraft } from '../dossier/useAddDraft';
 import { useAccountState } from '../useAccount';
 import type { VerifiedDossier } from './useSealedDossier';
 
-export interface Correction {
+interface Correction {
   /** The unsealed correction of this dossier, if there is one. */
   openCorrection: DraftDossier | null;
   createCorrection(): DraftDossier;

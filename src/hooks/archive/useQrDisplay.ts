@@ -4,7 +4,7 @@ import { useServices } from '../../context/ServicesContext';
 import { buildVerificationUrl } from '../../utils/seal/fingerprint';
 import { useAccountActions } from '../useAccount';
 
-export interface QrDisplay {
+interface QrDisplay {
   verificationUrl: string;
   isVisible: boolean;
   hasBrightnessFailed: boolean;

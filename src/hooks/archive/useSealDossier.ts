@@ -13,7 +13,7 @@ import { useCanEdit } from '../account/useCanEdit';
 import { useAccountActions, useAccountState } from '../useAccount';
 import { useArchive } from './useArchive';
 
-export interface SealPreview {
+interface SealPreview {
   frozenDossier: FrozenDossier;
   warnings: SealWarning[];
   /** True when the draft or the profile has changed since the preview was first shown. */

@@ -8,7 +8,7 @@ import { useAccountActions } from '../useAccount';
 /** A sealed dossier whose seal has just been verified. */
 export type VerifiedDossier = Omit<SealedDossier, 'check'> & { content: SealContent };
 
-export type SealedDossierState =
+type SealedDossierState =
   | { status: 'valid'; dossier: VerifiedDossier }
   | { status: 'loading' | 'unreadable' | 'altered' | 'unsupported_version' };
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 
-export interface TextExport {
+interface TextExport {
   /** The result of the last action on the current `text`. */
   status: 'idle' | 'copied' | 'failed';
   copy(): void;

@@ -11,7 +11,7 @@ import {
 import { getIsoDate } from '../../utils/format/timestamp';
 import { type Archive, useArchive } from './useArchive';
 
-export interface WeeklyDeclaration {
+interface WeeklyDeclaration {
   archive: Archive;
   week: IsoWeek;
   certifications: DeclaredCertification[];

@@ -6,7 +6,7 @@ import { useServices } from '../../context/ServicesContext';
 import type { DraftDossier, DraftRecord } from '../../utils/dossier/schema';
 import { useAccountActions, useAccountState, useAccountStore } from '../useAccount';
 
-export type DossierUpdate = (dossier: DraftDossier, now: string) => DraftDossier;
+type DossierUpdate = (dossier: DraftDossier, now: string) => DraftDossier;
 
 /**
  * Subscribes to part of a draft. The result is compared shallowly, so a section re-renders only when

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef } from 'react';
 
 import { useServices } from '../../context/ServicesContext';
 
-export interface AbortableTask {
+interface AbortableTask {
   /** Runs `task`, unless one is already running. */
   runTask(task: (signal: AbortSignal) => Promise<void>): void;
   abortTask(): void;

@@ -9,13 +9,13 @@ import { useAbortableTask } from './useAbortableTask';
 
 export type ExportFailure = 'too_large' | 'write_failed';
 
-export type ExportState =
+type ExportState =
   | { status: 'idle'; failure?: ExportFailure }
   /** `progress` is null during key derivation. */
   | { status: 'running'; progress: Progress | null }
   | { status: 'ready'; result: ExportResult };
 
-export interface ExportController {
+interface ExportController {
   state: ExportState;
   /** Requires the archive to be loaded. */
   startExport(passphrase: string): void;

@@ -4,7 +4,7 @@ import type { ExportResult } from '../../context/export/exportAccount';
 import { useServices } from '../../context/ServicesContext';
 import { useAccountActions } from '../useAccount';
 
-export interface ExportSharing {
+interface ExportSharing {
   status: 'idle' | 'sharing' | 'failed';
   /** True once the share sheet has closed. Neither platform tells whether the file was saved. */
   wasShareSheetShown: boolean;

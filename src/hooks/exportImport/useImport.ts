@@ -10,7 +10,7 @@ import { useAbortableTask } from './useAbortableTask';
 
 export type ImportFailure = Exclude<ExportErrorReason, 'wrong_passphrase'> | 'read_failed' | 'save_failed';
 
-export type ImportState =
+type ImportState =
   | { status: 'idle'; failure?: ImportFailure }
   | { status: 'opening' }
   | { status: 'locked'; isPassphraseWrong?: boolean }
@@ -18,7 +18,7 @@ export type ImportState =
   | { status: 'running'; progress: ImportProgress | null }
   | { status: 'done'; result: ImportResult };
 
-export interface ImportController {
+interface ImportController {
   state: ImportState;
   pickFile(): void;
   startImport(passphrase: string): void;

@@ -8,7 +8,7 @@ import { compareTimestamps } from '../../utils/format/timestamp';
 import { useArchive } from '../archive/useArchive';
 import { useAccountState } from '../useAccount';
 
-export interface DraftListItem {
+interface DraftListItem {
   dossier: DraftDossier;
   isFromOtherDevice: boolean;
   isAlreadySealed: boolean;

@@ -10,7 +10,7 @@ import type { SyncRoutes } from '../sync/routes';
 
 export type TabRoutes = { Home: undefined; Archives: undefined; Profile: undefined };
 
-export type RootRoutes = AccountRoutes &
+type RootRoutes = AccountRoutes &
   ArchiveRoutes &
   CaptureRoutes &
   DossierRoutes &

@@ -4,7 +4,7 @@ import { createKey, loadKey } from '../storage/encryptionKey';
 
 export type EncryptedStorageServices = Pick<DeviceServices, 'databases' | 'secureStore' | 'random'>;
 
-export interface EncryptedStorage {
+interface EncryptedStorage {
   /** Null when the item is missing, damaged or without its key. Rejects when a read fails. */
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;

@@ -9,7 +9,7 @@ const localSessionSchema = z.object({ authUid: authUidSchema, email: z.string(),
 /** The signed-in account as last seen online. The app starts from it without waiting for Firebase. */
 export type LocalSession = z.infer<typeof localSessionSchema>;
 
-export interface LocalSessionStore {
+interface LocalSessionStore {
   /** Null when nobody is signed in. Rejects when the keychain or the database cannot be read. */
   read(): Promise<LocalSession | null>;
   write(session: LocalSession): Promise<void>;

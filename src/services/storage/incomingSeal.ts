@@ -4,7 +4,7 @@ import { buildSealChange, type SealedRecord } from './changes';
 import type { StoredDossier } from './records';
 import type { Change } from './repository';
 
-export interface IncomingSeal {
+interface IncomingSeal {
   dossierId: string;
   authUid: string;
   seal: Seal;

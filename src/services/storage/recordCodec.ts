@@ -6,7 +6,7 @@ const STORAGE_VERSION = 1;
 
 const envelopeSchema = z.object({ version: z.int(), value: z.unknown() });
 
-export type DecodeResult<Value> = { isReadable: true; value: Value | null } | { isReadable: false };
+type DecodeResult<Value> = { isReadable: true; value: Value | null } | { isReadable: false };
 
 export function encodeRecord(cipher: Cipher, value: unknown): string {
   return cipher.encryptText(JSON.stringify({ version: STORAGE_VERSION, value }));

@@ -4,7 +4,7 @@ import { coalesceCalls, createMutex } from '../mutex';
 export type TaskResult = 'done' | 'retry';
 
 /** A task that runs once at a time, and again with backoff until it is done. */
-export interface RetryingTask {
+interface RetryingTask {
   /** Resolves after a run that starts later than this call. */
   runNow(): Promise<void>;
   /** Replaces any scheduled run. */

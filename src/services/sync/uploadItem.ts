@@ -9,7 +9,7 @@ import type { Repository } from '../storage/repository';
 import type { RequestSender } from './requestSender';
 
 /** `outdated`: the record changed meanwhile, and the response says nothing about its new revision. */
-export type UploadResult = 'acknowledged' | 'refused' | 'outdated' | 'failed';
+type UploadResult = 'acknowledged' | 'refused' | 'outdated' | 'failed';
 
 function getRefusal(error: unknown): UploadRefusal | null {
   if (!(error instanceof BackendError)) return null;

@@ -7,7 +7,7 @@ import { uploadItem } from './uploadItem';
 
 const BATCH_SIZE = 8;
 
-export interface Uploader {
+interface Uploader {
   /** Tries each pending item once, and stops early when a whole batch fails. */
   uploadQueue(): Promise<TaskResult>;
   /** Makes the refused items eligible until the server responds to them again. */

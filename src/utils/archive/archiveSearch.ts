@@ -17,7 +17,7 @@ interface SearchRecord {
   day: number;
 }
 
-export interface ArchiveSearchIndex {
+interface ArchiveSearchIndex {
   records: SearchRecord[];
   /** The distinct words of the archive. */
   vocabulary: Fuse<string>;

@@ -38,11 +38,11 @@ export function listSealWarnings(
 ): SealWarning[] {
   const { outcome, deathTime } = dossier;
   const originalSummary = items.find((item) => item.verifyToken === supersededToken)?.summary;
-
   const warnings: SealWarning[] = [];
   if (originalSummary && originalSummary.outcome !== outcome) warnings.push('outcomeChanged');
   if (isSealedElsewhere({ ...dossier, id: dossierId }, items)) warnings.push('sealedElsewhere');
-  if (outcome === 'certified' && expectsDeathTime(dossier) && deathTime === null)
+  if (outcome === 'certified' && expectsDeathTime(dossier) && deathTime === null) {
     warnings.push('deathTimeMissing');
+  }
   return warnings;
 }

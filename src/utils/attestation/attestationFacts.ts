@@ -1,7 +1,7 @@
 import { attestation } from '../../locales/fr/attestation';
 import { domain } from '../../locales/fr/domain';
-import { formatBirthDate } from '../format/birthDate';
 import { formatCity, formatCityWithPostcode, formatFirstNames, formatSurname } from '../format/names';
+import { formatPartialDate } from '../format/partialDate';
 import { formatTimestamp } from '../format/timestamp';
 import type { AttestationValues } from '../seal/v1/attestationValues';
 import type { City } from '../seal/v1/fields';
@@ -57,7 +57,7 @@ function listNurseRows({ nurse, callTime }: AttestationValues): FactRow[] {
 function listDeceasedRows(values: AttestationValues): FactRow[] {
   const labels = attestation.deceased;
   const { surname, usageName, firstNames, sex, birthDate, birthCity } = values.deceased;
-  const birthDateText = birthDate === null ? attestation.notRecorded : formatBirthDate(birthDate);
+  const birthDateText = birthDate === null ? attestation.notRecorded : formatPartialDate(birthDate);
   const rows = [
     { label: labels.surname, value: formatSurname(surname), isName: true },
     hasText(usageName) && { label: labels.usageName, value: formatSurname(usageName), isName: true },

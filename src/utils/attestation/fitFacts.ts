@@ -17,7 +17,7 @@ const MIN_SCALE = 0.1;
 const SCALE_STEP = 0.98;
 const ROW_SPACING_PT = 2 * FACTS_LAYOUT.rowPaddingPt + FACTS_LAYOUT.rowBorderPt;
 
-export interface FactsFit {
+interface FactsFit {
   /** 1 unless the text is too long for the page. */
   scale: number;
   /** The height on the page, after scaling. */

@@ -1,4 +1,4 @@
-import { formatBirthDate } from '../format/birthDate';
+import { formatPartialDate } from '../format/partialDate';
 import { formatDate, formatTimeOfDay } from '../format/timestamp';
 import type { DossierData } from '../seal/v1/dossier';
 import type { Signer } from '../seal/v1/signer';
@@ -14,7 +14,7 @@ export interface CopySheetField {
   isPrefilled?: boolean;
 }
 
-export interface CopySheetGroup {
+interface CopySheetGroup {
   titleKey: LocaleKey;
   fields: CopySheetField[];
 }
@@ -57,7 +57,7 @@ export function buildCopySheet(dossier: DossierData, nurse: Signer, translate: T
         { labelKey: 'copySheet.fields.usageName', value: deceased.usageName },
         { labelKey: 'copySheet.fields.surname', value: deceased.surname },
         { labelKey: 'copySheet.fields.firstNames', value: deceased.firstNames },
-        { labelKey: 'copySheet.fields.birthDate', value: formatBirthDate(deceased.birthDate ?? '') },
+        { labelKey: 'copySheet.fields.birthDate', value: formatPartialDate(deceased.birthDate ?? '') },
         {
           labelKey: 'copySheet.fields.sex',
           value: deceased.sex ? translate(`domain.sexes.${deceased.sex}`) : '',

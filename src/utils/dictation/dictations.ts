@@ -3,7 +3,7 @@ import { sanitizeText } from '../encoding/sanitizeText';
 import { MAX_CONTEXT_LENGTH } from '../limits';
 
 /** Retries after the first provider error. */
-export const MAX_RETRY_COUNT = 3;
+const MAX_RETRY_COUNT = 3;
 
 export function addDictation(record: DraftRecord, dictation: Dictation): DraftRecord {
   return { ...record, dictations: [...record.dictations, dictation] };

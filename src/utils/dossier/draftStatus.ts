@@ -3,7 +3,7 @@ import type { DraftDossier, Phase } from './schema';
 import { hasActiveDeclaration } from './withdrawal';
 
 /** The step that a draft has reached, or what remains to be done once the steps are over. */
-export type DraftStatus =
+type DraftStatus =
   Exclude<Phase, 'declaration' | 'summary'> | 'to_declare' | 'to_seal' | 'refusal_to_seal' | 'correction';
 
 export function getDraftStatus(dossier: DraftDossier): DraftStatus {

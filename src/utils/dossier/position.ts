@@ -3,7 +3,7 @@ import { appendEvent } from './events';
 import { isCorrection } from './examination';
 import type { DraftDossier } from './schema';
 
-export interface Position {
+interface Position {
   latitude: number;
   longitude: number;
   accuracyM: number | null;

@@ -47,7 +47,7 @@ export const deviceSecretSchema = z.strictObject({
 export type DeviceSecret = z.infer<typeof deviceSecretSchema>;
 
 /** A recording that awaits transcription. Its audio is the encrypted file named after `id`. */
-export const dictationSchema = z.strictObject({
+const dictationSchema = z.strictObject({
   id: idSchema,
   recordedAt: timestampSchema,
   durationMs: z.number().nonnegative(),

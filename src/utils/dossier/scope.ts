@@ -4,7 +4,7 @@ import { applyOutcome } from './decision';
 import { appendEvent } from './events';
 import type { DraftDossier } from './schema';
 
-export type RefusalKind = 'out_of_scope' | 'forensic_obstacle';
+type RefusalKind = 'out_of_scope' | 'forensic_obstacle';
 
 /** The conditions of CGCT article D2213-1-1-4, each with the meaning of a "no". */
 const REFUSAL_KIND_BY_CONDITION: Record<ConditionKey, RefusalKind> = {

@@ -5,7 +5,7 @@ import { checkSeal, type Seal, sealSchema } from '../seal/seal';
 import { ExportError } from './exportError';
 import { parseJsonBytes, PROFILE_FILE_PATH } from './format';
 
-export type ExportedDossier =
+type ExportedDossier =
   | { kind: 'seal'; seal: Seal }
   | { kind: 'draft'; draft: DraftDossier }
   /** A seal that fails verification. The export holds it as the phone did. */

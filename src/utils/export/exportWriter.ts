@@ -16,7 +16,7 @@ import { createZipWriter } from './zipWriter';
 
 const SALT_BYTE_COUNT = 32;
 
-export interface ExportWriterOptions {
+interface ExportWriterOptions {
   passphrase: string;
   createdAt: Date;
   deriveKey: DeriveKey;

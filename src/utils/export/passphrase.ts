@@ -9,7 +9,7 @@ export type DeriveKey = (
   parameters: ScryptParameters,
 ) => Promise<Uint8Array>;
 
-export interface PassphraseErrors {
+interface PassphraseErrors {
   isTooShort: boolean;
   isMismatched: boolean;
 }

@@ -12,7 +12,7 @@ export interface ByteSource {
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
-export interface ZipEntry {
+interface ZipEntry {
   isCompressed: boolean;
   byteCount: number;
   localHeaderOffset: number;

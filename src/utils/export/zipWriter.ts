@@ -2,7 +2,7 @@ import { Zip, ZipPassThrough } from 'fflate';
 
 import { assertWithinLimit } from './limits';
 
-export interface ZipWriter {
+interface ZipWriter {
   addEntry(entryName: string, bytes: Uint8Array): Promise<void>;
   /** Writes the central directory. */
   finish(): Promise<void>;

@@ -5,7 +5,7 @@ import { normalizeSearchText } from '../format/normalizeText';
 import type { IdDocumentFields } from '../parse/idDocument';
 import type { City } from '../seal/v1/fields';
 
-export const SCANNED_FIELDS = [
+const SCANNED_FIELDS = [
   'surname',
   'usageName',
   'firstNames',
@@ -18,7 +18,7 @@ export const SCANNED_FIELDS = [
 export type ScannedField = (typeof SCANNED_FIELDS)[number];
 
 /** What a scan can write. `idDocLabel` is the document's type in the nurse's language. */
-export type ScannedValues = Pick<IdDocumentFields, Exclude<ScannedField, 'idDocLabel'>> & {
+type ScannedValues = Pick<IdDocumentFields, Exclude<ScannedField, 'idDocLabel'>> & {
   idDocLabel: string | null;
 };
 

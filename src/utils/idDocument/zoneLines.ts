@@ -1,6 +1,6 @@
 /** Finds the machine-readable zone in recognised text and restores its fixed-width lines. */
 
-export type ZoneFormat = 'french_id_before_2021' | 'td1' | 'td3';
+type ZoneFormat = 'french_id_before_2021' | 'td1' | 'td3';
 
 export interface ZoneLines {
   format: ZoneFormat;

@@ -17,7 +17,7 @@ export interface ProfileForm {
 
 export type ProfileErrors = Partial<Record<keyof ProfileForm, LocaleKey>>;
 
-export type ProfileValidation = { ok: true; identity: NurseIdentity } | { ok: false; errors: ProfileErrors };
+type ProfileValidation = { ok: true; identity: NurseIdentity } | { ok: false; errors: ProfileErrors };
 
 export function createProfileForm(nurse: NurseIdentity | null): ProfileForm {
   return {

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { formatBirthDate } from '../format/birthDate';
+import { formatPartialDate } from '../format/partialDate';
 import { parseBirthDate } from './birthDate';
 
 const CURRENT_DATE = '2027-01-10';
@@ -75,7 +75,7 @@ test('reads back every date that it displays, with any separator', () => {
     fc.constantFrom('/', '-', '.', ' ', ''),
     (date, length, separator) => {
       const value = date.toISOString().slice(0, length);
-      const text = formatBirthDate(value).replaceAll('/', separator);
+      const text = formatPartialDate(value).replaceAll('/', separator);
       expect(parseBirthDate(text, CURRENT_DATE)).toEqual({ ok: true, value });
     },
   );

@@ -2,7 +2,7 @@ import { normalizeSearchText } from '../format/normalizeText';
 import type { ParseResult } from './parseResult';
 
 /** Digit strings as typed. An omitted or unknown part is `0`. */
-export interface DateParts {
+interface DateParts {
   year: string;
   month: string;
   day: string;

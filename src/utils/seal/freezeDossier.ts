@@ -20,7 +20,7 @@ export interface FrozenDossier {
   fingerprint: string;
 }
 
-export interface FreezeInput {
+interface FreezeInput {
   dossier: DraftDossier;
   deviceSecret: DeviceSecret;
   nurse: Nurse;

@@ -17,7 +17,7 @@ export const sealSchema = z.strictObject({
 });
 export type Seal = z.infer<typeof sealSchema>;
 
-export type SealedContentParseResult =
+type SealedContentParseResult =
   | { status: 'valid'; content: SealContent }
   | { status: 'unsupported_version' }
   | { status: 'malformed'; invalidPath: string };

@@ -1,6 +1,6 @@
 import { type Point, smoothStroke } from './strokes';
 
-export interface StrokeRecorder {
+interface StrokeRecorder {
   /** Returns the stroke so far, in its stored form. */
   addPoint(point: Point): string;
   /** Returns the stroke, or null when it has no point, and starts the next one. */

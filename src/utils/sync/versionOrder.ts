@@ -7,7 +7,7 @@ interface Versioned {
   updatedAt: string;
 }
 
-export function isLater(timestamp: string, otherTimestamp: string): boolean {
+function isLater(timestamp: string, otherTimestamp: string): boolean {
   return compareTimestamps(timestamp, otherTimestamp) > 0;
 }
 

@@ -6,7 +6,7 @@ import { Notice } from '../../../../components/Notice';
 import { useDraft, useUpdateDossier } from '../../../hooks/dossier/useDraft';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { updateDeceased } from '../../../utils/dossier/identity';
-import { formatBirthDate } from '../../../utils/format/birthDate';
+import { formatPartialDate } from '../../../utils/format/partialDate';
 import { parseBirthDate } from '../../../utils/parse/birthDate';
 import { type Deceased, deceasedSchema } from '../../../utils/seal/v1/dossier';
 import { isDeceasedMinor, type MissingItem } from '../../../utils/seal/v1/requirements';
@@ -77,7 +77,7 @@ export function CivilStatusFields({
         hint={t('dossier.identity.birthDateHint')}
         value={values.birthDate}
         parse={(text) => parseBirthDate(text, currentDate)}
-        format={formatBirthDate}
+        format={formatPartialDate}
         onChange={(birthDate) => changeDeceased({ birthDate })}
         keyboardType="decimal-pad"
         autoFocus={focusedItem === 'birthDate' || focusedItem === 'adultBirthDate'}

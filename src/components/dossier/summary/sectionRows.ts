@@ -3,8 +3,8 @@ import type { TFunction } from 'i18next';
 import type { TextVariant } from '../../../../components/theme/tokens';
 import { isHomeAddressPrefilled } from '../../../utils/dossier/identity';
 import { getRefusalKind } from '../../../utils/dossier/scope';
-import { formatBirthDate } from '../../../utils/format/birthDate';
 import { formatCityWithPostcode } from '../../../utils/format/names';
+import { formatPartialDate } from '../../../utils/format/partialDate';
 import { formatTimestamp } from '../../../utils/format/timestamp';
 import type { ConditionKey, DossierData } from '../../../utils/seal/v1/dossier';
 import { hasText, isScopeConfirmed } from '../../../utils/seal/v1/requirements';
@@ -38,7 +38,7 @@ export function listIdentityRows(t: TFunction, dossier: DossierData): SectionRow
   if (identityWithdrawnAt !== null) {
     return [{ label: t('dossier.sections.identity'), value: describeWithdrawal(t, identityWithdrawnAt) }];
   }
-  const birthDate = deceased.birthDate && formatBirthDate(deceased.birthDate);
+  const birthDate = deceased.birthDate && formatPartialDate(deceased.birthDate);
   const birthCity = deceased.birthCity.name;
   return [
     {
