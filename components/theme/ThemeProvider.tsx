@@ -1,13 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import { type PropsWithChildren, type ReactNode, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 
-import { RADIUS } from './tokens';
-import { useColors } from './useColors';
+import { DARK_COLORS, LIGHT_COLORS, RADIUS } from './tokens';
+import { ColorsContext } from './useColors';
 import { useReducedMotion } from './useReducedMotion';
 
 export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
-  const colors = useColors();
+  const colors = useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
   const isMotionReduced = useReducedMotion();
   const theme = useMemo(
     () => ({
@@ -30,9 +31,11 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactNode {
     [colors, isMotionReduced],
   );
   return (
-    <PaperProvider theme={theme}>
-      <StatusBar style="auto" />
-      {children}
-    </PaperProvider>
+    <ColorsContext value={colors}>
+      <PaperProvider theme={theme}>
+        <StatusBar style="auto" />
+        {children}
+      </PaperProvider>
+    </ColorsContext>
   );
 }

@@ -1,7 +1,9 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
-import { type Colors, DARK_COLORS, LIGHT_COLORS } from './tokens';
+import { type Colors, LIGHT_COLORS } from './tokens';
+
+export const ColorsContext = createContext<Colors>(LIGHT_COLORS);
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return useContext(ColorsContext);
 }
