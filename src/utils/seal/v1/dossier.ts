@@ -141,7 +141,6 @@ export const dossierDataSchema = z.strictObject({
 export type Outcome = (typeof OUTCOMES)[number];
 export type ConditionKey = (typeof CONDITION_KEYS)[number];
 export type ObservationKey = (typeof OBSERVATION_KEYS)[number];
-export type ScopeCheck = z.infer<typeof scopeCheckSchema>;
 export type CallLog = z.infer<typeof callLogSchema>;
 export type Deceased = z.infer<typeof deceasedSchema>;
 export type DossierEvent = z.infer<typeof dossierEventSchema>;
