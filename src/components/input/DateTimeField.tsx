@@ -12,8 +12,8 @@ import { Touchable } from '../../../components/Touchable';
 import { formatTimestamp } from '../../utils/format/timestamp';
 import { DateTimeEditor } from './DateTimeEditor';
 
-/** At the default text size. With larger text, Confirm moves below the time. */
-const TIME_BUTTON_WIDTH = 140;
+/** The time and its icon at the default text size. With less room, Confirm moves below them. */
+const TIME_BUTTON_WIDTH = 190;
 
 interface DateTimeFieldProps {
   label: string;

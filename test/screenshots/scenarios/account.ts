@@ -19,7 +19,7 @@ export async function captureSignIn({ captureScreen }: ScreenshotWriter): Promis
   const account = await createAccount({ hasRole: false });
   const { page, setDevice } = await openSignedOutApp({ device: { isOffline: true } });
   await getField(page, 'Adresse e-mail').waitFor();
-  await captureScreen(page, 'sign-in');
+  await captureScreen(page, 'sign-in-empty');
   await getButton(page, 'Se connecter').click();
   await captureScreen(page, 'sign-in-invalid');
   await signInWithPassword(page, account);
@@ -51,7 +51,7 @@ export async function capturePasswordReset({ captureScreen }: ScreenshotWriter):
 export async function captureProfileSetup({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page, setDevice, reload } = await openApp({ nurse: null });
   await waitForHeading(page, 'Bienvenue');
-  await captureScreen(page, 'profile-setup');
+  await captureScreen(page, 'profile-setup-empty');
   await fillIdentity(page);
   await getButton(page, 'Continuer').click();
   await captureScreen(page, 'signature-empty');
@@ -66,14 +66,14 @@ export async function captureProfileSetup({ captureScreen }: ScreenshotWriter): 
 export async function captureProfile({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page } = await openApp({ drafts: [buildPreparedDraft()], device: { isOffline: true } });
   await openProfile(page);
-  await captureScreen(page, 'profile');
+  await captureScreen(page, 'profile-complete');
   await captureScreen(page, 'profile-account', { scrollTo: getButton(page, 'Se déconnecter') });
   await getButton(page, 'Se déconnecter').click();
-  await captureScreen(page, 'sign-out');
+  await captureScreen(page, 'sign-out-pending');
   await getButton(page, 'Annuler').click();
   await getButton(page, /^Claire Bonnet/).click();
   await getField(page, 'Numéro RPPS').fill('99700123451');
-  await captureScreen(page, 'profile-edit', { scrollTo: getField(page, 'Numéro RPPS') });
+  await captureScreen(page, 'profile-edit-rpps-warning', { scrollTo: getField(page, 'Numéro RPPS') });
   await getButton(page, 'Retour').click();
   await captureScreen(page, 'profile-edit-discard');
 }
@@ -111,7 +111,7 @@ export async function captureRevocation({ captureScreen }: ScreenshotWriter): Pr
 export async function captureLock({ captureScreen }: ScreenshotWriter): Promise<void> {
   const { page, setDevice, reload } = await openApp({ device: { isUnlockAccepted: false } });
   await waitForHeading(page, 'Application verrouillée');
-  await captureScreen(page, 'lock');
+  await captureScreen(page, 'lock-failed');
   await setDevice({ hasPasscode: false });
   await getButton(page, 'Déverrouiller').click();
   await waitForHeading(page, 'Ce téléphone n’a pas de code');

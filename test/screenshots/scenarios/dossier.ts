@@ -61,31 +61,33 @@ export async function captureCertification({ captureScreen }: ScreenshotWriter):
   await arriveOnSite(page);
   await answerCondition(page, 'nurse_authorised', 'Oui');
   await answerCondition(page, 'deceased_adult', 'Oui');
-  await captureScreen(page, 'scope-check');
+  await captureScreen(page, 'scope-check-partial');
   await passScopeCheck(page);
-  await captureScreen(page, 'respect');
+  await captureScreen(page, 'respect-default');
   await acknowledgeRespect(page);
   await fillExamination(page);
-  await captureScreen(page, 'examination', { scrollTo: page.getByRole('heading', { name: 'L’examen' }) });
+  await captureScreen(page, 'examination-observations', {
+    scrollTo: page.getByRole('heading', { name: 'L’examen' }),
+  });
   await captureScreen(page, 'examination-times', { scrollTo: getVisibleText(page, 'Datation') });
   await continueToNextStep(page);
   await selectOutcome(page, 'certified');
-  await captureScreen(page, 'decision');
+  await captureScreen(page, 'decision-certified');
   await continueToNextStep(page);
   await fillDeceased(page, 'Delorme');
-  await captureScreen(page, 'identity', { scrollTo: page.getByRole('heading', { name: 'Qui est' }) });
+  await captureScreen(page, 'identity-filled', { scrollTo: page.getByRole('heading', { name: 'Qui est' }) });
   await captureScreen(page, 'identity-home', {
     scrollTo: getVisibleText(page, 'Identifiants (facultatifs)'),
   });
   await continueToNextStep(page);
   await fillHandovers(page);
   await selectOption(page, 'prothèse à pile', 'Oui');
-  await captureScreen(page, 'handovers');
+  await captureScreen(page, 'handovers-filled');
   await continueToNextStep(page);
   await declareCertificate(page);
-  await captureScreen(page, 'declaration');
+  await captureScreen(page, 'declaration-declared');
   await continueToNextStep(page);
-  await captureScreen(page, 'summary');
+  await captureScreen(page, 'summary-complete');
   await captureScreen(page, 'summary-examination', { scrollTo: getVisibleText(page, /^Datation$/) });
 }
 
@@ -96,7 +98,7 @@ export async function captureScopeRefusal({ captureScreen }: ScreenshotWriter): 
   await continueToNextStep(page);
   await captureScreen(page, 'scope-check-incomplete');
   await answerCondition(page, 'private_location', 'Non');
-  await captureScreen(page, 'refusal-summary');
+  await captureScreen(page, 'refusal-summary-out-of-scope');
   await getButton(page, 'Appeler le 15').click();
   await captureScreen(page, 'call-log-new');
   await logCall(page, { isReached: true, note: 'Le SAMU envoie un médecin.' });
@@ -117,7 +119,7 @@ export async function captureDoctorCall({ captureScreen }: ScreenshotWriter): Pr
   });
   await captureScreen(page, 'decision-doctor');
   await getButton(page, /^SAMU \(15\) · joint/).click();
-  await captureScreen(page, 'call-log');
+  await captureScreen(page, 'call-log-filled');
   await getButton(page, 'Supprimer cet appel').click();
   await captureScreen(page, 'call-log-deletion');
 }
@@ -129,7 +131,7 @@ export async function captureLateObstacle({ captureScreen }: ScreenshotWriter): 
   await captureScreen(page, 'draft-menu');
   await getButton(page, 'Obstacle médico-légal').click();
   await getButton(page, 'Enregistrer le refus').click();
-  await captureScreen(page, 'obstacle');
+  await captureScreen(page, 'obstacle-missing-reason');
   await recordObstacle(page, 'Plaie du cuir chevelu, chute non expliquée.');
   await captureScreen(page, 'obstacle-withdrawal');
   await getButton(page, 'Changer de décision').click();
